@@ -1,0 +1,58 @@
+"""The declarative base, shared column types and the engine."""
+
+from datetime import datetime
+from enum import StrEnum
+from typing import Annotated, Any, ClassVar
+from uuid import UUID, uuid4
+
+from sqlalchemy import DateTime, Enum, ForeignKey, MetaData, Text
+from sqlalchemy.dialects.postgresql import ARRAY, JSONB
+from sqlalchemy.ext.asyncio import AsyncEngine, create_async_engine
+from sqlalchemy.orm import DeclarativeBase, mapped_column
+
+from haribiyori.clock import get_now
+from haribiyori.settings import get_settings
+
+
+def list_enum_values(enum_class: type[StrEnum]) -> list[str]:
+    return [member.value for member in enum_class]
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {
+        str: Text,
+        datetime: DateTime(timezone=True),
+        list[str]: ARRAY(Text),
+        dict[str, Any]: JSONB,
+        # Enums are stored as text, so a new member needs no migration.
+        StrEnum: Enum(StrEnum, native_enum=False, length=32, values_callable=list_enum_values),
+    }
+
+
+PrimaryKey = Annotated[UUID, mapped_column(primary_key=True, default=uuid4, sort_order=-1)]
+CreationTime = Annotated[datetime, mapped_column(default=get_now)]
+UserForeignKey = Annotated[UUID, mapped_column(ForeignKey("user_account.id", ondelete="CASCADE"))]
+ClinicForeignKey = Annotated[UUID, mapped_column(ForeignKey("clinic.id"))]
+
+
+def create_database_engine(*, isolation_level: str = "READ COMMITTED") -> AsyncEngine:
+    settings = get_settings()
+    return create_async_engine(
+        "postgresql+asyncpg://",
+        # As a DSN, asyncpg accepts libpq parameters such as `sslmode`.
+        connect_args={"dsn": str(settings.database_url), "timeout": 5},
+        isolation_level=isolation_level,
+        pool_size=settings.database_pool_size,
+        max_overflow=0,
+        # Bound parameters hold e-mails and health text, which must stay out of tracebacks.
+        hide_parameters=True,
+    )

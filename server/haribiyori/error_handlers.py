@@ -1,0 +1,72 @@
+"""Converts exceptions to the `{code, message}` response body."""
+
+from collections.abc import Mapping, Sequence
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from haribiyori.errors import (
+    ApiError,
+    InternalError,
+    InvalidRequestError,
+    MethodNotAllowedError,
+    NotFoundError,
+    PayloadTooLargeError,
+)
+
+MAX_FIELD_ERROR_COUNT = 20
+
+
+def build_error_response(error: ApiError) -> JSONResponse:
+    return JSONResponse(
+        error.body.model_dump(by_alias=True, exclude_none=True), error.status_code, error.headers
+    )
+
+
+def get_field_path(issue: Mapping[str, Any]) -> str:
+    """Return `items.3.start` for the location `("body", "items", 3, "start")`."""
+    source, *path = issue["loc"]
+    if not path or issue["type"] == "json_invalid":
+        return str(source)
+    return ".".join(str(part) for part in path)
+
+
+def convert_validation_issues(issues: Sequence[Mapping[str, Any]]) -> ApiError:
+    return InvalidRequestError(
+        {get_field_path(issue): issue["msg"] for issue in issues[:MAX_FIELD_ERROR_COUNT]}
+    )
+
+
+def convert_http_exception(request: Request, exception: HTTPException) -> ApiError:
+    match exception.status_code:
+        case 404:
+            return NotFoundError("Route", request.url.path)
+        case 405:
+            return MethodNotAllowedError(exception.detail, headers=dict(exception.headers or {}))
+        case 413:
+            return PayloadTooLargeError(exception.detail)
+        case _:
+            return InvalidRequestError({"body": exception.detail})
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_invalid_request(
+        request: Request, error: RequestValidationError
+    ) -> JSONResponse:
+        return build_error_response(convert_validation_issues(error.errors()))
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_exception(request: Request, error: HTTPException) -> JSONResponse:
+        return build_error_response(convert_http_exception(request, error))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
+        return build_error_response(InternalError("Unexpected server error"))

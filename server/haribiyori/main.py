@@ -1,0 +1,46 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from fastapi.middleware.cors import CORSMiddleware
+
+from haribiyori.body_limit import BodyLimitMiddleware
+from haribiyori.error_handlers import register_error_handlers
+from haribiyori.openapi import HaribiyoriApi
+from haribiyori.resources import open_resources
+from haribiyori.routes import register_routes
+from haribiyori.settings import get_settings
+
+
+@asynccontextmanager
+async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+    async with open_resources() as resources:
+        app.state.resources = resources
+        yield
+
+
+def create_api() -> FastAPI:
+    """Create the routes alone. This needs no settings, so the OpenAPI export can call it."""
+    app = HaribiyoriApi(
+        title="Haribiyori API",
+        version=version("haribiyori"),
+        lifespan=lifespan,
+        generate_unique_id_function=lambda route: route.name,
+        # FastAPI's documentation pages load their scripts from a third-party host.
+        docs_url=None,
+        redoc_url=None,
+    )
+    register_routes(app)
+    register_error_handlers(app)
+    return app
+
+
+def create_app() -> FastAPI:
+    app = create_api()
+    app.add_middleware(BodyLimitMiddleware)
+    if cors_origins := get_settings().cors_origins:
+        app.add_middleware(
+            CORSMiddleware, allow_origins=cors_origins, allow_methods=["*"], allow_headers=["*"]
+        )
+    return app

@@ -1,0 +1,16 @@
+import socketio
+
+from haribiyori.settings import get_settings
+
+
+def create_socket_server() -> socketio.AsyncServer:
+    settings = get_settings()
+    return socketio.AsyncServer(
+        async_mode="asgi",
+        transports=["websocket"],
+        # The handshake carries a token and no cookie, so its origin grants nothing.
+        cors_allowed_origins="*",
+        client_manager=socketio.AsyncRedisManager(
+            str(settings.redis_url), channel=f"{settings.redis_prefix}:socketio"
+        ),
+    )

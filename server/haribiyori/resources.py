@@ -1,0 +1,47 @@
+"""Connections that one process holds, and the transaction that every write runs in."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from dataclasses import dataclass
+
+import socketio
+from sqlalchemy.ext.asyncio import AsyncEngine, AsyncSession
+
+from haribiyori.database import create_database_engine
+from haribiyori.events.service import insert_queued_clinic_events
+from haribiyori.rate_limits import RateLimiter
+from haribiyori.realtime.publishing import emit_queued_socket_events
+from haribiyori.realtime.server import create_socket_server
+
+
+@dataclass(frozen=True)
+class Resources:
+    engine: AsyncEngine
+    autocommit_engine: AsyncEngine
+    rate_limiter: RateLimiter
+    socket_server: socketio.AsyncServer
+
+    @asynccontextmanager
+    async def open_transaction(self) -> AsyncIterator[AsyncSession]:
+        """Commit when the block succeeds, then emit the socket events that it queued."""
+        async with AsyncSession(self.engine, expire_on_commit=False) as session:
+            yield session
+            await insert_queued_clinic_events(session)
+            await session.commit()
+        await emit_queued_socket_events(session, self.socket_server)
+
+
+@asynccontextmanager
+async def open_resources() -> AsyncIterator[Resources]:
+    resources = Resources(
+        engine=create_database_engine(),
+        autocommit_engine=create_database_engine(isolation_level="AUTOCOMMIT"),
+        rate_limiter=RateLimiter(),
+        socket_server=create_socket_server(),
+    )
+    try:
+        yield resources
+    finally:
+        await resources.socket_server.shutdown()
+        await resources.engine.dispose()
+        await resources.autocommit_engine.dispose()

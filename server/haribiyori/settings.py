@@ -1,0 +1,68 @@
+"""Configuration, read from the environment."""
+
+from functools import cache
+from typing import Annotated
+
+import limits
+from pydantic import (
+    AfterValidator,
+    AnyUrl,
+    Field,
+    HttpUrl,
+    PostgresDsn,
+    RedisDsn,
+    SecretStr,
+    UrlConstraints,
+    field_validator,
+)
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+MIN_DISTINCT_SECRET_CHARACTERS = 10
+
+
+def validate_rate_limit(value: str) -> str:
+    limits.parse(value)
+    return value
+
+
+def normalize_base_url(value: str) -> str:
+    return str(HttpUrl(value)).rstrip("/")
+
+
+RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+
+
+class Settings(BaseSettings):
+    model_config = SettingsConfigDict(hide_input_in_errors=True)
+
+    database_url: PostgresDsn
+    redis_url: RedisDsn
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: Annotated[str, AfterValidator(normalize_base_url)]
+    smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"])]
+    media_store_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["file", "s3"])]
+
+    auth_rate_limit: RateLimit = "30/minute"
+    message_rate_limit: RateLimit = "600/hour"
+    upload_rate_limit: RateLimit = "120/hour"
+    export_rate_limit: RateLimit = "5/hour"
+    database_pool_size: int = Field(default=10, ge=1)
+    mail_sender: str | None = None
+    cors_origins: list[str] = []
+
+    @field_validator("secret_key")
+    @classmethod
+    def reject_placeholder_secret(cls, value: SecretStr) -> SecretStr:
+        if len(set(value.get_secret_value())) < MIN_DISTINCT_SECRET_CHARACTERS:
+            raise ValueError("SECRET_KEY is a placeholder; generate one: openssl rand -hex 32")
+        return value
+
+    @property
+    def redis_prefix(self) -> str:
+        """Prefix of Redis keys and channels, so that several databases can share one Redis."""
+        return f"haribiyori{self.database_url.path or ''}"
+
+
+@cache
+def get_settings() -> Settings:
+    return Settings()

@@ -1,0 +1,30 @@
+"""The Celery app. Every task polls PostgreSQL, so a message lost in Redis loses no work."""
+
+from celery import Celery
+
+import haribiyori.models  # noqa: F401
+from haribiyori.accounts.tasks import delete_expired_credentials
+from haribiyori.bookings.tasks import expire_requests
+from haribiyori.mail.tasks import deliver_mail
+from haribiyori.settings import get_settings
+from haribiyori.slots.tasks import delete_past_slots
+
+TASK_INTERVAL_SECONDS = {
+    deliver_mail: 2,
+    expire_requests: 30,
+    delete_expired_credentials: 3600,
+    delete_past_slots: 3600,
+}
+
+app = Celery("haribiyori", broker=str(get_settings().redis_url))
+app.conf.update(
+    broker_transport_options={"global_keyprefix": f"{get_settings().redis_prefix}:celery:"},
+    broker_connection_retry_on_startup=True,
+    broker_connection_max_retries=None,
+    task_ignore_result=True,
+)
+
+for function, interval in TASK_INTERVAL_SECONDS.items():
+    signature = app.task(function).s()
+    # `expires` discards the runs that accumulate while no worker is up.
+    app.add_periodic_task(interval, signature, name=function.__name__, expires=interval * 5)

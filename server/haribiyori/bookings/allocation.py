@@ -1,0 +1,90 @@
+"""Chooses, occupies and releases the slots of a booking."""
+
+from collections.abc import Collection, Sequence
+from dataclasses import dataclass
+from datetime import datetime
+from operator import attrgetter
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from haribiyori.bookings.models import Booking, BookingSlot, BookingStatus, StaffPreference
+from haribiyori.clinics.models import Clinic
+from haribiyori.slots.errors import SlotTakenError
+from haribiyori.slots.locking import lock_slots
+from haribiyori.slots.models import Slot, SlotState
+
+
+@dataclass(frozen=True)
+class RequestedTime:
+    """The time range that a patient asks for, and the practitioners who may take it."""
+
+    clinic: Clinic
+    slot_id: UUID
+    staff_id: UUID | None
+    staff_preference: StaffPreference
+    start: datetime
+    end: datetime
+
+    def accepts_staff(self, staff_id: UUID | None) -> bool:
+        match self.staff_preference:
+            case StaffPreference.NAMED:
+                return staff_id == self.staff_id
+            case StaffPreference.FEMALE:
+                return staff_id in self.clinic.female_staff_ids
+            case StaffPreference.ANY:
+                return True
+
+
+def match_candidate_slots(time: RequestedTime) -> ColumnElement[bool]:
+    return and_(Slot.clinic_id == time.clinic.id, Slot.start >= time.start, Slot.start < time.end)
+
+
+def find_consecutive_slots(
+    first_slot: Slot, open_slots: Sequence[Slot], end: datetime
+) -> list[Slot] | None:
+    """Extend `first_slot` with slots of its practitioner up to `end`. Return None at a gap."""
+    slots = [first_slot]
+    for slot in sorted(open_slots, key=attrgetter("start")):
+        covered_until = slots[-1].end
+        is_next = slot.staff_id == first_slot.staff_id and slot.start <= covered_until < slot.end
+        if is_next and covered_until < end:
+            slots.append(slot)
+    return slots if slots[-1].end >= end else None
+
+
+def choose_slots(time: RequestedTime, locked_slots: Sequence[Slot]) -> list[Slot]:
+    """Return slots that cover `time`, preferring the slot that the patient tapped."""
+    open_slots = [
+        slot
+        for slot in locked_slots
+        if slot.state is SlotState.OPEN and time.accepts_staff(slot.staff_id)
+    ]
+    first_slots = [slot for slot in open_slots if slot.start == time.start]
+    for first_slot in sorted(first_slots, key=lambda slot: slot.id != time.slot_id):
+        if slots := find_consecutive_slots(first_slot, open_slots, time.end):
+            return slots
+    raise SlotTakenError(f"Slot {time.slot_id} is not open until {time.end.isoformat()}")
+
+
+def occupy_slots(session: AsyncSession, booking: Booking, locked_slots: Sequence[Slot]) -> None:
+    is_confirmed = booking.status is BookingStatus.CONFIRMED
+    for slot in locked_slots:
+        slot.state = SlotState.BOOKED if is_confirmed else SlotState.HELD
+        session.add(BookingSlot(slot_id=slot.id, booking=booking))
+
+
+async def list_occupied_slot_ids(session: AsyncSession, booking_id: UUID) -> Sequence[UUID]:
+    statement = select(BookingSlot.slot_id).where(BookingSlot.booking_id == booking_id)
+    return (await session.scalars(statement)).all()
+
+
+async def release_slots(session: AsyncSession, booking_ids: Collection[UUID]) -> None:
+    slot_ids = await session.scalars(
+        delete(BookingSlot)
+        .where(BookingSlot.booking_id.in_(booking_ids))
+        .returning(BookingSlot.slot_id)
+    )
+    for slot in await lock_slots(session, Slot.id.in_(slot_ids.all())):
+        slot.state = SlotState.OPEN

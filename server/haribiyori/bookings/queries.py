@@ -1,0 +1,74 @@
+"""Reads bookings with everything that their schemas and notices show."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import joinedload
+
+from haribiyori.bookings.models import ACTIVE_STATUSES, Booking
+from haribiyori.bookings.schemas import BookingListParameters, BookingPeriod
+from haribiyori.clock import get_now
+from haribiyori.errors import NotFoundError
+from haribiyori.pagination import Item, Page, fetch_page
+
+SELECT_BOOKINGS = select(Booking).options(
+    joinedload(Booking.patient, innerjoin=True),
+    joinedload(Booking.clinic, innerjoin=True),
+    joinedload(Booking.staff),
+    joinedload(Booking.questionnaire),
+)
+SELECT_BOOKING_BY_ID = SELECT_BOOKINGS.where(
+    Booking.id == bindparam("booking_id")
+).execution_options(populate_existing=True)
+
+
+def match_upcoming_booking() -> ColumnElement[bool]:
+    return Booking.status.in_(ACTIVE_STATUSES) & (Booking.end > get_now())
+
+
+async def get_booking(session: AsyncSession, booking_id: UUID) -> Booking:
+    booking = await session.scalar(SELECT_BOOKING_BY_ID, {"booking_id": booking_id})
+    if booking is None:
+        raise NotFoundError("Booking", booking_id)
+    return booking
+
+
+async def get_patient_booking(session: AsyncSession, *, user_id: UUID, booking_id: UUID) -> Booking:
+    booking = await get_booking(session, booking_id)
+    if booking.user_id != user_id:
+        raise NotFoundError("Booking", booking_id)
+    return booking
+
+
+async def get_clinic_booking(
+    session: AsyncSession, *, clinic_id: UUID, booking_id: UUID
+) -> Booking:
+    booking = await get_booking(session, booking_id)
+    if booking.clinic_id != clinic_id:
+        raise NotFoundError("Booking", booking_id)
+    return booking
+
+
+async def list_bookings(
+    session: AsyncSession,
+    *,
+    owner_condition: ColumnElement[bool],
+    item_schema: type[Item],
+    query: BookingListParameters,
+) -> Page[Item]:
+    statement = SELECT_BOOKINGS.where(owner_condition)
+    if query.status:
+        statement = statement.where(Booking.status == query.status)
+    if query.period is BookingPeriod.UPCOMING:
+        statement = statement.where(match_upcoming_booking())
+    if query.period is BookingPeriod.PAST:
+        statement = statement.where(~match_upcoming_booking())
+    return await fetch_page(
+        session,
+        statement,
+        item_schema=item_schema,
+        order_by=[Booking.start, Booking.id],
+        descending=query.period is not BookingPeriod.UPCOMING,
+        page=query,
+    )

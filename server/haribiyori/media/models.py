@@ -1,0 +1,31 @@
+from uuid import UUID
+
+from sqlalchemy import ForeignKey
+from sqlalchemy.orm import Mapped, mapped_column
+
+from haribiyori.database import Base, CreationTime, PrimaryKey
+from haribiyori.media.urls import build_media_url, build_thumbnail_url
+
+
+class Media(Base):
+    """An image uploaded by a patient (`user_id`), a clinic (`clinic_id`) or the operator."""
+
+    __tablename__ = "media"
+
+    id: Mapped[PrimaryKey]
+    # No cascade: the stored files must be deleted before the row that names them.
+    user_id: Mapped[UUID | None] = mapped_column(ForeignKey("user_account.id"), index=True)
+    clinic_id: Mapped[UUID | None] = mapped_column(ForeignKey("clinic.id"), index=True)
+    is_public: Mapped[bool] = mapped_column(default=False)
+    content_type: Mapped[str]
+    width: Mapped[int]
+    height: Mapped[int]
+    created_at: Mapped[CreationTime]
+
+    @property
+    def url(self) -> str:
+        return build_media_url(self.id)
+
+    @property
+    def thumbnail_url(self) -> str:
+        return build_thumbnail_url(self.id)

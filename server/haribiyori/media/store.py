@@ -1,0 +1,37 @@
+"""Image files in the directory or S3 bucket that MEDIA_STORE_URL names."""
+
+from contextlib import suppress
+from functools import cache
+from uuid import UUID
+
+from obstore.store import LocalStore, S3Store
+
+from haribiyori.media.schemas import MediaVariant
+from haribiyori.settings import get_settings
+
+
+@cache
+def get_object_store() -> LocalStore | S3Store:
+    store_url = get_settings().media_store_url
+    if store_url.scheme == "file":
+        return LocalStore.from_url(str(store_url), mkdir=True)
+    return S3Store.from_url(str(store_url))
+
+
+def build_object_key(media_id: UUID, variant: MediaVariant) -> str:
+    return f"{variant}/{media_id}"
+
+
+async def write_media_file(media_id: UUID, variant: MediaVariant, content: bytes) -> None:
+    await get_object_store().put_async(build_object_key(media_id, variant), content)
+
+
+async def read_media_file(media_id: UUID, variant: MediaVariant) -> bytes:
+    result = await get_object_store().get_async(build_object_key(media_id, variant))
+    return bytes(await result.bytes_async())
+
+
+async def delete_media_files(media_id: UUID) -> None:
+    for variant in MediaVariant:
+        with suppress(FileNotFoundError):
+            await get_object_store().delete_async(build_object_key(media_id, variant))

@@ -1,0 +1,60 @@
+from collections import Counter
+from datetime import date, datetime
+from uuid import UUID
+
+from pydantic import Field, field_validator
+
+from haribiyori.pagination import Page, PageParameters
+from haribiyori.schemas import Label, Minutes, Schema, Timestamp
+from haribiyori.slots.models import SlotState
+
+MAX_BATCH_SIZE = 5000
+
+
+class SlotWrite(Schema):
+    external_id: Label
+    staff_external_id: Label | None = None
+    start: Timestamp
+    minutes: Minutes
+
+
+class SlotBatch(Schema):
+    items: list[SlotWrite] = Field(max_length=MAX_BATCH_SIZE)
+
+    @field_validator("items")
+    @classmethod
+    def reject_duplicate_ids(cls, items: list[SlotWrite]) -> list[SlotWrite]:
+        for external_id, count in Counter(item.external_id for item in items).items():
+            if count > 1:
+                raise ValueError(f"externalId {external_id} appears {count} times")
+        return items
+
+
+class SlotRead(Schema):
+    id: UUID
+    external_id: str
+    staff_id: UUID | None
+    start: datetime
+    minutes: int
+    state: SlotState
+
+
+class SlotListParameters(PageParameters):
+    limit: int = Field(default=1000, ge=1, le=MAX_BATCH_SIZE)
+
+
+class OpenSlotParameters(Schema):
+    menu_id: UUID | None = Field(default=None, description="Defaults to the shortest menu.")
+    staff_id: UUID | None = None
+    female: bool = False
+    exclude_booking_id: UUID | None = None
+
+
+class OpenSlot(Schema):
+    id: UUID
+    staff_id: UUID | None
+    start: datetime
+
+
+class OpenSlotPage(Page[OpenSlot]):
+    today: date = Field(description="The first of the 14 days, in the clinic's time zone.")

@@ -1,0 +1,85 @@
+import pytest
+
+from tests.support.clients import build_tokyo_time, format_wall_time, read_error, read_items
+
+
+@pytest.fixture
+def list_open_times(client, clinic):
+    async def fetch_times(caller=client, **parameters):
+        response = await caller.get(f"/clinics/{clinic.id}/slots", params=parameters)
+        return [format_wall_time(slot["start"]) for slot in read_items(response)]
+
+    return fetch_times
+
+
+async def test_long_menu_needs_consecutive_slots(clinic, hour_menu, list_open_times):
+    await clinic.put_slots("10:00", "10:30", "11:30")
+
+    assert await list_open_times(menuId=hour_menu["id"]) == ["10:00"]
+
+
+async def test_start_before_taken_slot_is_not_offered(patient, clinic, hour_menu, list_open_times):
+    _, second_slot = await clinic.put_slots("10:00", "10:30")
+    await patient.book_slot(second_slot, clinic.menu)
+
+    assert await list_open_times(menuId=hour_menu["id"]) == []
+
+
+async def test_menu_does_not_span_practitioners(
+    clinic, slot, female_staff, hour_menu, list_open_times
+):
+    await clinic.put_slot("10:30", staff_external_id="staff-2")
+
+    assert await list_open_times(menuId=hour_menu["id"]) == []
+
+
+async def test_menu_spans_slots_without_practitioner(clinic, hour_menu, list_open_times):
+    await clinic.put_slots("10:00", "10:30", staff_external_id=None)
+
+    assert await list_open_times(menuId=hour_menu["id"]) == ["10:00"]
+
+
+async def test_time_of_two_practitioners_appears_once(clinic, slot, female_staff, list_open_times):
+    await clinic.put_slot("10:00", staff_external_id="staff-2")
+
+    assert await list_open_times() == ["10:00"]
+
+
+async def test_staff_filter(clinic, slot, female_staff, list_open_times):
+    await clinic.put_slot("15:00", staff_external_id="staff-2")
+
+    assert await list_open_times(staffId=female_staff["id"]) == ["15:00"]
+
+
+async def test_female_filter(clinic, slot, female_staff, list_open_times):
+    await clinic.put_slot("15:00", staff_external_id="staff-2")
+
+    assert await list_open_times(female=True) == ["15:00"]
+
+
+async def test_start_within_30_minutes_is_not_offered(clinic, list_open_times, time_machine):
+    await clinic.put_slots("10:00", "10:30")
+    time_machine.move_to(build_tokyo_time("09:31").timestamp())
+
+    assert await list_open_times() == ["10:30"]
+
+
+async def test_list_ends_after_14_days(clinic, list_open_times):
+    await clinic.put_slot("23:30", day_offset=13)
+    await clinic.put_slot("00:00", day_offset=14)
+
+    assert await list_open_times() == ["23:30"]
+
+
+async def test_excluded_booking_counts_as_open(patient, confirmed_booking, list_open_times):
+    assert await list_open_times(patient, excludeBookingId=confirmed_booking["id"]) == ["10:00"]
+
+
+async def test_booking_of_other_patient_cannot_be_excluded(
+    other_patient, clinic, confirmed_booking
+):
+    response = await other_patient.get(
+        f"/clinics/{clinic.id}/slots", params={"excludeBookingId": confirmed_booking["id"]}
+    )
+
+    assert read_error(response) == (404, "not_found")

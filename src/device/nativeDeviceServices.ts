@@ -1,0 +1,4 @@
+import {keychain} from './keychain';
+import {location} from './location';
+
+export const nativeDeviceServices = {keychain, location};

@@ -1,0 +1,47 @@
+function createFakeKeychain() {
+  let storedSecret = null;
+  return {
+    readSecret: async () => storedSecret,
+    async writeSecret(secret) {
+      storedSecret = secret;
+    },
+    async deleteSecret() {
+      storedSecret = null;
+    },
+  };
+}
+
+function createFakeFileStorage() {
+  const paths = new Set<string>();
+  const listPathsUnder = directory =>
+    [...paths].filter(path => `${path}/`.startsWith(`${directory}/`));
+  return {
+    paths,
+    findFileUri: async path => (paths.has(path) ? `file:///${path}` : null),
+    downloadFile: jest.fn(async ({path}) => {
+      paths.add(path);
+      return 200;
+    }),
+    copyFile: jest.fn(async (_sourceUri, path) => {
+      paths.add(path);
+    }),
+    listFileNames: async directory =>
+      listPathsUnder(directory).map(path => path.slice(directory.length + 1)),
+    deletePath: async deletedPath =>
+      listPathsUnder(deletedPath).forEach(path => paths.delete(path)),
+    createUploadBody: async () => new FormData(),
+    openFile: jest.fn(async () => {}),
+    shareFile: jest.fn(async () => {}),
+  };
+}
+
+export function createFakeDevice() {
+  return {
+    keychain: createFakeKeychain(),
+    location: {requestPosition: jest.fn(async () => ({status: 'denied'}))},
+    files: createFakeFileStorage(),
+    photoPicker: {pickPhoto: jest.fn(async () => ({status: 'cancelled'}))},
+    clipboard: {copyText: jest.fn()},
+    DatePicker: jest.fn(() => null),
+  };
+}

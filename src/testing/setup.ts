@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {focusManager, onlineManager} from '@tanstack/react-query';
+import {configure} from '@testing-library/react-native';
+import {fakeServer} from './fakeServer';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock('react-native-localize', () => require('react-native-localize/mock'));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+
+configure({asyncUtilTimeout: 15_000});
+
+beforeEach(async () => {
+  await AsyncStorage.clear();
+  fakeServer.resetRoutes();
+  onlineManager.setOnline(true);
+  focusManager.setFocused(true);
+});

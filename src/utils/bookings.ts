@@ -1,0 +1,29 @@
+import type {
+  BookingRead,
+  StaffPreference,
+  StaffSummary,
+} from '../api/generated';
+import {i18n} from '../i18n';
+
+export function isActiveBooking({status}: BookingRead): boolean {
+  return status === 'requested' || status === 'confirmed';
+}
+
+export function canModifyBooking(booking: BookingRead, now: number): boolean {
+  return isActiveBooking(booking) && now < Date.parse(booking.start);
+}
+
+/** Names the practitioner only when the patient chose one: the clinic may reassign the others. */
+export function formatPractitioner(choice: {
+  staff?: StaffSummary | null;
+  staffPreference: StaffPreference;
+}): string {
+  if (choice.staffPreference === 'named' && choice.staff) {
+    return choice.staff.name;
+  }
+  return i18n.t(
+    choice.staffPreference === 'female'
+      ? 'booking.anyFemalePractitioner'
+      : 'booking.anyPractitioner',
+  );
+}

@@ -1,0 +1,92 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import {StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {useIsOnline} from '../hooks/useIsOnline';
+import {
+  CONTROL_HEIGHT,
+  radius,
+  SCREEN_MARGIN,
+  type Theme,
+} from '../theme/tokens';
+import {useStyles} from '../theme/useTheme';
+import type {ToastContent} from '../utils/toasts';
+import {AppText} from './AppText';
+import {Icon} from './Icon';
+import {Column, Row} from './Layout';
+import {TextButton} from './TextButton';
+
+const FOOTER_CLEARANCE = 88;
+const BANNER_CLEARANCE = 40;
+
+const ICONS = {
+  success: {icon: CircleCheck, color: 'toastSuccess'},
+  warning: {icon: CircleAlert, color: 'toastWarning'},
+  error: {icon: CircleAlert, color: 'toastError'},
+} as const;
+
+function ToastCard({type, title, message, action}: ToastContent) {
+  const styles = useStyles(createStyles);
+
+  function runAction() {
+    Toast.hide();
+    action?.onPress();
+  }
+
+  return (
+    <Row role="alert" gap={12} style={styles.card}>
+      <Icon {...ICONS[type]} size={22} />
+      <Column fill style={styles.text}>
+        <AppText bold color="onToast">
+          {title}
+        </AppText>
+        {message ? (
+          <AppText variant="secondary" color="onToast">
+            {message}
+          </AppText>
+        ) : null}
+      </Column>
+      {action && (
+        <TextButton
+          label={action.label}
+          color="toastAction"
+          onPress={runAction}
+        />
+      )}
+    </Row>
+  );
+}
+
+// The library only moves a hidden toast off screen, where a screen reader would still find it.
+const RENDERERS: ToastConfig = {
+  message: ({props, isVisible}) => isVisible && <ToastCard {...props} />,
+};
+
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  const bottomOffset =
+    insets.bottom + FOOTER_CLEARANCE + (useIsOnline() ? 0 : BANNER_CLEARANCE);
+  return (
+    <Toast
+      type="message"
+      config={RENDERERS}
+      position="bottom"
+      bottomOffset={bottomOffset}
+    />
+  );
+}
+
+const createStyles = ({colors, shadows}: Theme) =>
+  StyleSheet.create({
+    card: {
+      alignSelf: 'stretch',
+      minHeight: CONTROL_HEIGHT,
+      marginHorizontal: SCREEN_MARGIN,
+      paddingHorizontal: 16,
+      borderRadius: radius.card,
+      backgroundColor: colors.toast,
+      boxShadow: shadows.overlay,
+    },
+    text: {paddingVertical: 12},
+  });

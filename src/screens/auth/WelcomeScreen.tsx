@@ -1,0 +1,98 @@
+import Globe from 'lucide-react-native/icons/globe';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import Logo from '../../assets/logo.svg';
+import WelcomeIllustration from '../../assets/welcome.svg';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Column, Row} from '../../components/Layout';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {ScrollContent} from '../../components/ScrollContent';
+import {TextButton} from '../../components/TextButton';
+import {getLanguage, LANGUAGE_NAMES, saveLanguage} from '../../i18n';
+import type {ScreenProps} from '../../navigation/routes';
+import {radius, type Theme} from '../../theme/tokens';
+import {useStyles, useTheme} from '../../theme/useTheme';
+import {SignInForm} from './SignInForm';
+
+const FORM_HEIGHT = 470;
+const MIN_ILLUSTRATION_HEIGHT = 190;
+
+export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const {width, height} = useWindowDimensions();
+  const otherLanguage = getLanguage() === 'ja' ? 'en' : 'ja';
+
+  function continueAsGuest() {
+    if (navigation.canGoBack()) {
+      navigation.goBack();
+    } else {
+      navigation.replace('Home');
+    }
+  }
+
+  return (
+    <View style={[styles.screen, {paddingBottom: insets.bottom}]}>
+      <ScrollContent gap={0} padding={0}>
+        <WelcomeIllustration
+          aria-hidden
+          width={width}
+          height={Math.max(MIN_ILLUSTRATION_HEIGHT, height - FORM_HEIGHT)}
+          preserveAspectRatio="xMidYMid slice"
+        />
+        <Column gap={12} style={styles.panel}>
+          <Column gap={2}>
+            <Row>
+              <Logo aria-hidden width={44} height={44} color={colors.primary} />
+              <AppText role="heading" variant="title" style={styles.appName}>
+                {t('common.appName')}
+              </AppText>
+            </Row>
+            <AppText color="textMuted">{t('auth.tagline')}</AppText>
+          </Column>
+          <SignInForm
+            onForgotPassword={email =>
+              navigation.navigate('ResetPassword', {email})
+            }
+          />
+          <Button
+            variant="secondary"
+            label={t('auth.createAccount')}
+            onPress={() => navigation.navigate('SignUp')}
+          />
+          <Row wrap justify="space-between">
+            <TextButton
+              label={t('auth.lookAround')}
+              onPress={continueAsGuest}
+            />
+            <TextButton
+              icon={Globe}
+              color="textMuted"
+              label={LANGUAGE_NAMES[otherLanguage]}
+              onPress={() => saveLanguage(otherLanguage)}
+            />
+          </Row>
+        </Column>
+      </ScrollContent>
+      <OfflineBanner />
+    </View>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    screen: {flex: 1, backgroundColor: colors.card},
+    panel: {
+      marginTop: -radius.sheet,
+      paddingHorizontal: 24,
+      paddingTop: 20,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.card,
+    },
+    appName: {fontSize: 28, lineHeight: 36},
+  });

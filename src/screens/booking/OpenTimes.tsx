@@ -1,0 +1,108 @@
+import Globe from 'lucide-react-native/icons/globe';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {
+  ClinicRead,
+  ListOpenSlotsData,
+  OpenSlot,
+} from '../../api/generated';
+import BookingsIllustration from '../../assets/illustrations/bookings.svg';
+import {AppText} from '../../components/AppText';
+import {EmptyState} from '../../components/EmptyState';
+import {IconLabel} from '../../components/IconLabel';
+import {Column, Row} from '../../components/Layout';
+import {QueryFallback} from '../../components/QueryFallback';
+import {Skeleton} from '../../components/Skeleton';
+import {useOpenSlots} from '../../hooks/slots';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import type {LocalDate} from '../../utils/dates';
+import {findZoneName, formatDate, formatDatePart} from '../../utils/format';
+import {DayStrip} from './DayStrip';
+import {DayTimes} from './DayTimes';
+import {buildPickerDays, findOpenDay} from './pickerDays';
+
+type Props = {
+  clinic: ClinicRead;
+  filters: ListOpenSlotsData['query'];
+  preferredDate: LocalDate | undefined;
+  onSelectDate(date: LocalDate): void;
+  onSelectSlot(slot: OpenSlot): void;
+};
+
+export function OpenTimes({
+  clinic,
+  filters,
+  preferredDate,
+  onSelectDate,
+  onSelectSlot,
+}: Props) {
+  const {t} = useTranslation();
+  const query = useOpenSlots(clinic.id, filters);
+  useRefetchOnFocus(query.refetch);
+  const days = useMemo(
+    () => (query.data ? buildPickerDays(query.data, clinic) : []),
+    [query.data, clinic],
+  );
+  const day =
+    days.find(({date}) => date === preferredDate) ??
+    findOpenDay(days) ??
+    days[0];
+
+  if (!day) {
+    return <QueryFallback query={query} skeleton={<OpenTimesSkeleton />} />;
+  }
+
+  const zoneName = findZoneName(day.date, clinic.timeZone);
+  const nextOpenDay = findOpenDay(days, day.date);
+  return (
+    <>
+      <Column gap={8}>
+        <AppText bold role="heading">
+          {formatDatePart(day.date, 'month')}
+        </AppText>
+        <DayStrip days={days} selectedDate={day.date} onSelect={onSelectDate} />
+      </Column>
+      {zoneName && (
+        <IconLabel icon={Globe}>
+          {t('booking.picker.zoneNotice', {zone: zoneName})}
+        </IconLabel>
+      )}
+      {day.slots.length > 0 ? (
+        <DayTimes slots={day.slots} onSelect={onSelectSlot} />
+      ) : (
+        <EmptyState
+          illustration={BookingsIllustration}
+          title={t(
+            nextOpenDay
+              ? 'booking.picker.emptyDay'
+              : 'booking.picker.emptyRange',
+          )}
+          message={t('booking.picker.emptyMessage')}
+          action={
+            nextOpenDay && {
+              label: t('booking.picker.showDay', {
+                date: formatDate(nextOpenDay.date),
+              }),
+              onPress: () => onSelectDate(nextOpenDay.date),
+            }
+          }
+        />
+      )}
+    </>
+  );
+}
+
+export function OpenTimesSkeleton() {
+  return [78, 46, 46].map((height, rowIndex) => (
+    <Column key={rowIndex} gap={10}>
+      <Skeleton width={96} height={20} />
+      <Row>
+        {[0, 1, 2, 3].map(columnIndex => (
+          <Column key={columnIndex} fill>
+            <Skeleton height={height} />
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  ));
+}

@@ -1,0 +1,45 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {BookingPeriod} from '../../api/generated';
+import BookingsIllustration from '../../assets/illustrations/bookings.svg';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {SignInPrompt} from '../../components/SignInPrompt';
+import {TabPage} from '../../components/TabPage';
+import {useUser} from '../../context/AccountContext';
+import {BookingList} from './BookingList';
+
+const PERIODS: BookingPeriod[] = ['upcoming', 'past'];
+
+export function BookingsScreen() {
+  const {t} = useTranslation();
+  const user = useUser();
+  const [period, setPeriod] = useState<BookingPeriod>('upcoming');
+  const options = PERIODS.map(value => ({
+    value,
+    label: t(`bookings.${value}`),
+  }));
+
+  return (
+    <TabPage
+      title={t('common.tabs.Bookings')}
+      headerContent={
+        user && (
+          <SegmentedControl
+            options={options}
+            value={period}
+            onChange={setPeriod}
+          />
+        )
+      }>
+      {user ? (
+        <BookingList key={period} period={period} />
+      ) : (
+        <SignInPrompt
+          illustration={BookingsIllustration}
+          title={t('bookings.guestTitle')}
+          message={t('bookings.guestMessage')}
+        />
+      )}
+    </TabPage>
+  );
+}

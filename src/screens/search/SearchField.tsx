@@ -1,0 +1,66 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, TextInput} from 'react-native';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Row} from '../../components/Layout';
+import {radius, typography, type Theme} from '../../theme/tokens';
+import {useStyles, useTheme} from '../../theme/useTheme';
+
+const MAX_QUERY_LENGTH = 100;
+
+export function SearchField({
+  value,
+  onChange,
+}: {
+  value: string;
+  onChange(value: string): void;
+}) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
+  return (
+    <Row gap={12} style={styles.field}>
+      <Icon icon={Search} color="textMuted" />
+      <TextInput
+        role="searchbox"
+        aria-label={t('search.placeholder')}
+        placeholder={t('search.placeholder')}
+        placeholderTextColor={colors.textMuted}
+        value={value}
+        onChangeText={onChange}
+        maxLength={MAX_QUERY_LENGTH}
+        returnKeyType="search"
+        autoCapitalize="none"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon={X}
+          size={18}
+          color="textMuted"
+          label={t('search.clearText')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    field: {
+      paddingLeft: 16,
+      borderRadius: radius.control,
+      backgroundColor: colors.card,
+    },
+    input: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: 48,
+      padding: 0,
+      fontSize: typography.body.fontSize,
+      color: colors.text,
+    },
+  });

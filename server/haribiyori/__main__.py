@@ -8,12 +8,14 @@ import typer
 from alembic import command
 from alembic.config import Config
 
+from haribiyori.articles.commands import commands as article_commands
 from haribiyori.clinics.commands import commands as clinic_commands
 from haribiyori.errors import ApiError
 from haribiyori.main import create_api
 
 cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
 cli.add_typer(clinic_commands)
+cli.add_typer(article_commands)
 
 
 @cli.command("migrate")

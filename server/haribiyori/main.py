@@ -8,6 +8,7 @@ from fastapi.middleware.cors import CORSMiddleware
 from haribiyori.body_limit import BodyLimitMiddleware
 from haribiyori.error_handlers import register_error_handlers
 from haribiyori.openapi import HaribiyoriApi
+from haribiyori.realtime.lifespan import serve_sockets
 from haribiyori.resources import open_resources
 from haribiyori.routes import register_routes
 from haribiyori.settings import get_settings
@@ -15,7 +16,7 @@ from haribiyori.settings import get_settings
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    async with open_resources() as resources:
+    async with open_resources() as resources, serve_sockets(app, resources):
         app.state.resources = resources
         yield
 

@@ -5,15 +5,23 @@ from celery import Celery
 import haribiyori.models  # noqa: F401
 from haribiyori.accounts.tasks import delete_expired_credentials
 from haribiyori.bookings.tasks import expire_requests
+from haribiyori.chat.tasks import mail_unread_replies
+from haribiyori.deletion.tasks import purge_deleted_accounts
 from haribiyori.mail.tasks import deliver_mail
+from haribiyori.media.tasks import delete_unattached_media
 from haribiyori.settings import get_settings
 from haribiyori.slots.tasks import delete_past_slots
+from haribiyori.waitlist.tasks import notify_waiting_patients
 
 TASK_INTERVAL_SECONDS = {
     deliver_mail: 2,
     expire_requests: 30,
     delete_expired_credentials: 3600,
     delete_past_slots: 3600,
+    purge_deleted_accounts: 3600,
+    notify_waiting_patients: 5,
+    delete_unattached_media: 3600,
+    mail_unread_replies: 60,
 }
 
 app = Celery("haribiyori", broker=str(get_settings().redis_url))

@@ -1,12 +1,40 @@
+import * as articles from './messages/articles';
 import * as auth from './messages/auth';
 import * as booking from './messages/booking';
 import * as bookings from './messages/bookings';
+import * as chat from './messages/chat';
 import * as clinic from './messages/clinic';
 import * as common from './messages/common';
+import * as coupons from './messages/coupons';
 import * as errors from './messages/errors';
+import * as favorites from './messages/favorites';
+import * as myPage from './messages/myPage';
+import * as progress from './messages/progress';
+import * as questionnaire from './messages/questionnaire';
+import * as records from './messages/records';
+import * as reminders from './messages/reminders';
 import * as search from './messages/search';
+import * as waitlist from './messages/waitlist';
 
-const sections = {auth, booking, bookings, clinic, common, errors, search};
+const sections = {
+  articles,
+  auth,
+  booking,
+  bookings,
+  chat,
+  clinic,
+  common,
+  coupons,
+  errors,
+  favorites,
+  myPage,
+  progress,
+  questionnaire,
+  records,
+  reminders,
+  search,
+  waitlist,
+};
 
 type Sections = typeof sections;
 

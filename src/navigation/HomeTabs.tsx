@@ -4,6 +4,10 @@ import {
 } from '@react-navigation/bottom-tabs';
 import {BookingsScreen} from '../screens/bookings/BookingsScreen';
 import {SearchScreen} from '../screens/search/SearchScreen';
+import {ChatListScreen} from '../screens/chat/ChatListScreen';
+import {RecordsScreen} from '../screens/records/RecordsScreen';
+import {SelfCareScreen} from '../screens/selfCare/SelfCareScreen';
+import {MyPageScreen} from '../screens/myPage/MyPageScreen';
 import type {TabRoutes} from './routes';
 import {TabBar} from './TabBar';
 
@@ -18,6 +22,10 @@ export function HomeTabs() {
     <Tabs.Navigator tabBar={renderTabBar} screenOptions={{headerShown: false}}>
       <Tabs.Screen name="Search" component={SearchScreen} />
       <Tabs.Screen name="Bookings" component={BookingsScreen} />
+      <Tabs.Screen name="Chat" component={ChatListScreen} />
+      <Tabs.Screen name="Records" component={RecordsScreen} />
+      <Tabs.Screen name="SelfCare" component={SelfCareScreen} />
+      <Tabs.Screen name="MyPage" component={MyPageScreen} />
     </Tabs.Navigator>
   );
 }

@@ -17,7 +17,22 @@ import {SlotPickerScreen} from '../screens/booking/SlotPickerScreen';
 import {BookingDetailScreen} from '../screens/bookings/BookingDetailScreen';
 import {ClinicDetailScreen} from '../screens/clinic/ClinicDetailScreen';
 import {StaffProfileScreen} from '../screens/clinic/StaffProfileScreen';
+import {ChatThreadScreen} from '../screens/chat/ChatThreadScreen';
+import {PhotoViewerScreen} from '../screens/photo/PhotoViewerScreen';
+import {QuestionnaireScreen} from '../screens/questionnaire/QuestionnaireScreen';
+import {RecordDetailScreen} from '../screens/records/RecordDetailScreen';
+import {ProgressReportScreen} from '../screens/progress/ProgressReportScreen';
+import {ArticleDetailScreen} from '../screens/selfCare/ArticleDetailScreen';
+import {CouponsScreen} from '../screens/coupons/CouponsScreen';
+import {FavoriteClinicsScreen} from '../screens/favorites/FavoriteClinicsScreen';
+import {NotificationSettingsScreen} from '../screens/notifications/NotificationSettingsScreen';
+import {EditProfileScreen} from '../screens/myPage/EditProfileScreen';
+import {VerifyEmailScreen} from '../screens/myPage/VerifyEmailScreen';
+import {ChangeEmailScreen} from '../screens/myPage/ChangeEmailScreen';
+import {ChangePasswordScreen} from '../screens/myPage/ChangePasswordScreen';
+import {PrivacyScreen} from '../screens/myPage/PrivacyScreen';
 import {useTheme} from '../theme/useTheme';
+import {AccountSync} from './AccountSync';
 import {HomeTabs} from './HomeTabs';
 import {navigationRef, type StackRoutes} from './routes';
 
@@ -56,7 +71,28 @@ export function RootNavigator() {
         <Stack.Screen name="BookingConfirm" component={BookingConfirmScreen} />
         <Stack.Screen name="BookingResult" component={BookingResultScreen} />
         <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+        <Stack.Screen name="ChatThread" component={ChatThreadScreen} />
+        <Stack.Screen name="PhotoViewer" component={PhotoViewerScreen} />
+        <Stack.Screen name="Questionnaire" component={QuestionnaireScreen} />
+        <Stack.Screen name="RecordDetail" component={RecordDetailScreen} />
+        <Stack.Screen name="ProgressReport" component={ProgressReportScreen} />
+        <Stack.Screen name="ArticleDetail" component={ArticleDetailScreen} />
+        <Stack.Screen name="Coupons" component={CouponsScreen} />
+        <Stack.Screen
+          name="FavoriteClinics"
+          component={FavoriteClinicsScreen}
+        />
+        <Stack.Screen
+          name="NotificationSettings"
+          component={NotificationSettingsScreen}
+        />
+        <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+        <Stack.Screen name="VerifyEmail" component={VerifyEmailScreen} />
+        <Stack.Screen name="ChangeEmail" component={ChangeEmailScreen} />
+        <Stack.Screen name="ChangePassword" component={ChangePasswordScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
       </Stack.Navigator>
+      {isSignedIn && <AccountSync />}
     </NavigationContainer>
   );
 }

@@ -3,6 +3,7 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {PrivatePhoto} from '../hooks/privatePhotos';
 import type {BookingRoutes} from '../screens/booking/routes';
 
 export type TabRoutes = {
@@ -20,6 +21,20 @@ export type StackRoutes = BookingRoutes & {
   ResetPassword: {email: string};
   NewPassword: {email: string};
   Home: NavigatorScreenParams<TabRoutes> | undefined;
+  ChatThread: {clinicId: string};
+  PhotoViewer: {photo: PrivatePhoto; label: string};
+  Questionnaire: {bookingId: string};
+  RecordDetail: {recordId: string};
+  ProgressReport: {clinicId: string};
+  ArticleDetail: {articleId: string};
+  Coupons: undefined;
+  FavoriteClinics: undefined;
+  NotificationSettings: undefined;
+  EditProfile: undefined;
+  VerifyEmail: undefined;
+  ChangeEmail: undefined;
+  ChangePassword: undefined;
+  Privacy: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =

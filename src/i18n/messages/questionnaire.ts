@@ -1,0 +1,5 @@
+import type {Japanese} from '../Japanese';
+
+export const en = {};
+
+export const ja: Japanese<typeof en> = {};

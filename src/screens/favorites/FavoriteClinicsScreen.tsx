@@ -1,0 +1,3 @@
+export function FavoriteClinicsScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ArticleDetailScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SelfCareScreen() {
+  return null;
+}

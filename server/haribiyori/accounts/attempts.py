@@ -22,6 +22,8 @@ class AttemptLimit:
 
 PASSWORD_LIMIT = AttemptLimit("password", max_attempt_count=10, window=timedelta(minutes=15))
 CODE_MAIL_LIMIT = AttemptLimit("code_mail", max_attempt_count=5, window=timedelta(hours=1))
+VERIFICATION_LIMIT = AttemptLimit("verification", max_attempt_count=10, window=timedelta(hours=1))
+EMAIL_CHANGE_LIMIT = AttemptLimit("email_change", max_attempt_count=10, window=timedelta(hours=1))
 
 
 async def count_attempt(session: AsyncSession, *, limit: AttemptLimit, email: str) -> None:

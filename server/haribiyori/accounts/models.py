@@ -1,7 +1,7 @@
 from datetime import datetime
 from enum import StrEnum
 
-from sqlalchemy import Index, text
+from sqlalchemy import Index, text, true
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from haribiyori.database import Base, CreationTime, PrimaryKey, UserForeignKey
@@ -42,6 +42,8 @@ class User(Base):
     is_verified: Mapped[bool] = mapped_column(default=False)
     display_name: Mapped[str]
     birth_year: Mapped[int]
+    # Links require a matching birth year, so unlimited changes would allow guessing it.
+    can_change_birth_year: Mapped[bool] = mapped_column(server_default=true())
     sex: Mapped[Sex]
     locale: Mapped[Locale]
     consent_version: Mapped[str]

@@ -84,6 +84,7 @@ class UserRead(PatientSummary):
     email: str
     pending_email: str | None
     is_verified: bool
+    can_change_birth_year: bool
     locale: Locale
     consent_version: str
     consented_at: datetime

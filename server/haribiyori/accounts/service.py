@@ -1,24 +1,26 @@
 """Sign-up, login and password reset."""
 
+from uuid import UUID
+
 from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.accounts.attempts import (
-    CODE_MAIL_LIMIT,
     PASSWORD_LIMIT,
+    VERIFICATION_LIMIT,
     clear_attempts,
     count_attempt,
 )
-from haribiyori.accounts.codes import count_failed_attempt, send_code, verify_code
-from haribiyori.accounts.errors import (
-    BirthYearRequiredError,
-    InvalidCodeError,
-    InvalidCredentialsError,
+from haribiyori.accounts.authentication import (
+    lock_user_by_code,
+    lock_user_by_password,
+    send_code_to_account,
 )
-from haribiyori.accounts.locking import lock_active_user, lock_user
+from haribiyori.accounts.codes import send_code
+from haribiyori.accounts.errors import EmailTakenError, InvalidCredentialsError
 from haribiyori.accounts.mails import RESET_CODE, VERIFICATION_CODE
 from haribiyori.accounts.manager import UserManager
-from haribiyori.accounts.models import AttemptCounter, MailedCode, SignIn
+from haribiyori.accounts.models import AttemptCounter, MailedCode, SignIn, User
 from haribiyori.accounts.schemas import AuthResponse, ResetConfirmRequest, SignUpRequest
 from haribiyori.accounts.tokens import create_sign_in, revoke_user_sign_ins
 from haribiyori.clock import get_now
@@ -28,8 +30,13 @@ CONSENT_VERSION = "2027-01"
 
 
 async def register_user(session: AsyncSession, *, request: SignUpRequest) -> AuthResponse:
+    manager = UserManager(session)
+    if await manager.find_user(request.email) is not None:
+        raise EmailTakenError
+    # Otherwise repeated sign-up and deletion would give unlimited guesses at verification codes.
+    await count_attempt(session, limit=VERIFICATION_LIMIT, email=request.email)
     profile = request.model_dump(exclude={"password", "health_data_consent"})
-    user = await UserManager(session).create_user(
+    user = await manager.create_user(
         password=request.password, profile={**profile, "consent_version": CONSENT_VERSION}
     )
     await send_code(session, user=user, code_type=VERIFICATION_CODE, recipient=user.email)
@@ -37,53 +44,36 @@ async def register_user(session: AsyncSession, *, request: SignUpRequest) -> Aut
 
 
 async def authenticate_user(session: AsyncSession, *, email: str, password: str) -> AuthResponse:
-    manager = UserManager(session)
-    user = await manager.find_user(email)
-    # Counting commits, which returns the connection to the pool before the slow hash.
-    await count_attempt(session, limit=PASSWORD_LIMIT, email=email)
-    is_valid = await manager.verify_password(user, password)
-    if user is None or not is_valid:
+    user = await lock_user_by_password(session, email=email, password=password)
+    if user is None:
         raise InvalidCredentialsError
-
-    # A reset that finished during the hash must not be followed by an old-password sign-in.
-    verified_hash = user.hashed_password
-    user = await lock_active_user(session, user.id)
-    if user.hashed_password != verified_hash:
-        raise InvalidCredentialsError
-    await clear_attempts(session, limit=PASSWORD_LIMIT, email=email)
     return create_sign_in(session, user)
 
 
 async def request_password_reset(session: AsyncSession, *, email: str) -> None:
-    await count_attempt(session, limit=CODE_MAIL_LIMIT, email=email)
-    user = await UserManager(session).find_user(email)
-    if user is not None:
-        await lock_user(session, user.id)
-        await send_code(session, user=user, code_type=RESET_CODE, recipient=email)
+    await send_code_to_account(session, email=email, code_type=RESET_CODE)
 
 
 async def confirm_password_reset(session: AsyncSession, *, request: ResetConfirmRequest) -> None:
-    manager = UserManager(session)
-    hashed_password = await manager.hash_password(request.password)
-    user = await manager.find_user(request.email)
-    if user is None:
-        raise InvalidCodeError(RESET_CODE.field_name)
-
-    await lock_user(session, user.id)
-    mailed_code = await verify_code(
-        session, user=user, code_type=RESET_CODE, recipient=user.email, code=request.reset_code
+    hashed_password = await UserManager(session).hash_password(request.password)
+    user = await lock_user_by_code(
+        session,
+        email=request.email,
+        code_type=RESET_CODE,
+        code=request.reset_code,
+        birth_year=request.birth_year,
     )
-    # An unverified e-mail may be a typo, so its owner may not be the patient.
-    if not user.is_verified and request.birth_year != user.birth_year:
-        if request.birth_year is not None:
-            await count_failed_attempt(session, mailed_code)
-        raise BirthYearRequiredError
+    await replace_password(session, user=user, hashed_password=hashed_password)
+    await clear_attempts(session, limit=PASSWORD_LIMIT, email=user.email)
 
+
+async def replace_password(
+    session: AsyncSession, *, user: User, hashed_password: str, kept_sign_in_id: UUID | None = None
+) -> None:
+    """Also end what the previous password authorized: sign-ins and a pending e-mail change."""
     user.hashed_password = hashed_password
     user.pending_email = None
-    await session.delete(mailed_code)
-    await revoke_user_sign_ins(session, user_id=user.id)
-    await clear_attempts(session, limit=PASSWORD_LIMIT, email=user.email)
+    await revoke_user_sign_ins(session, user_id=user.id, kept_sign_in_id=kept_sign_in_id)
 
 
 async def delete_expired_credentials(session: AsyncSession) -> None:

@@ -17,6 +17,9 @@ export const en = {
     invalid_credentials: 'The e-mail or password is incorrect.',
     invalid_code: 'This code is incorrect or has expired.',
     birth_year_required: 'Enter the birth year that you gave at sign-up.',
+    wrong_password: 'This is not your current password.',
+    birth_year_locked:
+      'Your birth year was already corrected once and cannot be changed again.',
     slot_taken: 'This time was just taken',
     slot_too_soon: 'Booking closes 30 minutes before the start',
     menu_unavailable: 'This menu is no longer offered',
@@ -51,6 +54,8 @@ export const ja: Japanese<typeof en> = {
     invalid_credentials: 'メールアドレスまたはパスワードが正しくありません。',
     invalid_code: 'コードが正しくないか、有効期限が切れています。',
     birth_year_required: 'ご登録の生まれた年を入力してください。',
+    wrong_password: '現在のパスワードが正しくありません。',
+    birth_year_locked: '生まれた年は修正済みのため、これ以上変更できません。',
     slot_taken: 'この時間は先に予約が入りました',
     slot_too_soon: 'ご予約は開始の30分前までです',
     menu_unavailable: 'このメニューは受付を終了しました',

@@ -84,6 +84,9 @@ def upgrade() -> None:
         sa.Column("display_name", sa.Text(), nullable=False),
         sa.Column("birth_year", sa.Integer(), nullable=False),
         sa.Column(
+            "can_change_birth_year", sa.Boolean(), server_default=sa.text("true"), nullable=False
+        ),
+        sa.Column(
             "sex",
             sa.Enum("f", "m", "other", "unspecified", name="sex", native_enum=False, length=32),
             nullable=False,

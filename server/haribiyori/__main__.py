@@ -1,19 +1,25 @@
-"""Operator commands: `python -m haribiyori --help`."""
+"""Operator commands: `python -m haribiyori --help`.
+
+Alembic and the routes are imported by the one command that needs each, so the others start sooner.
+"""
 
 import json
-import sys
 from pathlib import Path
 
 import typer
-from alembic import command
-from alembic.config import Config
 
+import haribiyori.models  # noqa: F401
 from haribiyori.articles.commands import commands as article_commands
 from haribiyori.clinics.commands import commands as clinic_commands
-from haribiyori.errors import ApiError
-from haribiyori.main import create_api
+from haribiyori.logs import configure_logging
+from haribiyori.startup import exit_on_operator_error
 
-cli = typer.Typer(add_completion=False, no_args_is_help=True, pretty_exceptions_enable=False)
+cli = typer.Typer(
+    add_completion=False,
+    no_args_is_help=True,
+    pretty_exceptions_enable=False,
+    rich_markup_mode=None,
+)
 cli.add_typer(clinic_commands)
 cli.add_typer(article_commands)
 
@@ -21,6 +27,9 @@ cli.add_typer(article_commands)
 @cli.command("migrate")
 def migrate_database() -> None:
     """Upgrade the database to the latest revision."""
+    from alembic import command
+    from alembic.config import Config
+
     config = Config()
     config.set_main_option("script_location", "haribiyori:migrations")
     command.upgrade(config, "head")
@@ -29,12 +38,13 @@ def migrate_database() -> None:
 @cli.command()
 def export_openapi(output_file: Path) -> None:
     """Write the OpenAPI document to OUTPUT_FILE."""
+    from haribiyori.main import create_api
+
     document = json.dumps(create_api().openapi(), indent=2, ensure_ascii=False)
     output_file.write_text(document + "\n", encoding="utf-8")
 
 
 if __name__ == "__main__":
-    try:
+    configure_logging("warning")
+    with exit_on_operator_error():
         cli()
-    except ApiError as error:
-        sys.exit(f"Error: {error}")

@@ -3,6 +3,7 @@
 from collections.abc import Mapping, Sequence
 from typing import Any
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -15,9 +16,14 @@ from haribiyori.errors import (
     MethodNotAllowedError,
     NotFoundError,
     PayloadTooLargeError,
+    ServiceUnavailableError,
 )
+from haribiyori.outages import POSSIBLE_OUTAGE_ERRORS, is_outage
+from haribiyori.request_log import REQUEST_ID_HEADER, get_request_id
 
 MAX_FIELD_ERROR_COUNT = 20
+
+logger = structlog.get_logger()
 
 
 def build_error_response(error: ApiError) -> JSONResponse:
@@ -52,7 +58,19 @@ def convert_http_exception(request: Request, exception: HTTPException) -> ApiErr
             return InvalidRequestError({"body": exception.detail})
 
 
+async def handle_possible_outage(request: Request, error: Exception) -> JSONResponse:
+    if not is_outage(error):
+        raise error
+    logger.warning("service_unavailable", exc_info=error)
+    return build_error_response(
+        ServiceUnavailableError("The database or the media store is unavailable; retry later")
+    )
+
+
 def register_error_handlers(app: FastAPI) -> None:
+    for error_class in POSSIBLE_OUTAGE_ERRORS:
+        app.add_exception_handler(error_class, handle_possible_outage)
+
     @app.exception_handler(ApiError)
     async def handle_api_error(request: Request, error: ApiError) -> JSONResponse:
         return build_error_response(error)
@@ -69,4 +87,6 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(Exception)
     async def handle_unexpected_error(request: Request, error: Exception) -> JSONResponse:
-        return build_error_response(InternalError("Unexpected server error"))
+        """Starlette raises `error` again after this response, and Uvicorn logs it."""
+        headers = {REQUEST_ID_HEADER: get_request_id()}
+        return build_error_response(InternalError("Unexpected server error", headers=headers))

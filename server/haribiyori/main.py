@@ -7,11 +7,15 @@ from fastapi.middleware.cors import CORSMiddleware
 
 from haribiyori.body_limit import BodyLimitMiddleware
 from haribiyori.error_handlers import register_error_handlers
+from haribiyori.logs import configure_logging
+from haribiyori.media.store import get_object_store
 from haribiyori.openapi import HaribiyoriApi
 from haribiyori.realtime.lifespan import serve_sockets
+from haribiyori.request_log import RequestLogMiddleware
 from haribiyori.resources import open_resources
 from haribiyori.routes import register_routes
 from haribiyori.settings import get_settings
+from haribiyori.startup import check_database_connection, exit_on_operator_error
 
 
 @asynccontextmanager
@@ -38,10 +42,17 @@ def create_api() -> FastAPI:
 
 
 def create_app() -> FastAPI:
+    with exit_on_operator_error():
+        settings = get_settings()
+        configure_logging(settings.log_level)
+        check_database_connection()
+        get_object_store()
+
     app = create_api()
     app.add_middleware(BodyLimitMiddleware)
-    if cors_origins := get_settings().cors_origins:
+    if cors_origins := settings.cors_origins:
         app.add_middleware(
             CORSMiddleware, allow_origins=cors_origins, allow_methods=["*"], allow_headers=["*"]
         )
+    app.add_middleware(RequestLogMiddleware, api=app)
     return app

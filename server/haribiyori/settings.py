@@ -1,21 +1,23 @@
 """Configuration, read from the environment."""
 
 from functools import cache
-from typing import Annotated
+from typing import Annotated, Literal
 
 import limits
 from pydantic import (
     AfterValidator,
     AnyUrl,
+    BeforeValidator,
     Field,
     HttpUrl,
     PostgresDsn,
     RedisDsn,
     SecretStr,
     UrlConstraints,
+    ValidationError,
     field_validator,
 )
-from pydantic_settings import BaseSettings, SettingsConfigDict
+from pydantic_settings import BaseSettings, SettingsConfigDict, SettingsError
 
 MIN_DISTINCT_SECRET_CHARACTERS = 10
 
@@ -30,16 +32,24 @@ def normalize_base_url(value: str) -> str:
 
 
 RateLimit = Annotated[str, AfterValidator(validate_rate_limit)]
+LogLevel = Annotated[
+    Literal["debug", "info", "warning", "error", "critical"],
+    BeforeValidator(lambda value: value.strip().lower()),
+]
 
 
 class Settings(BaseSettings):
-    model_config = SettingsConfigDict(hide_input_in_errors=True)
+    model_config = SettingsConfigDict(
+        hide_input_in_errors=True, env_ignore_empty=True, str_strip_whitespace=True
+    )
 
     database_url: PostgresDsn
     redis_url: RedisDsn
     secret_key: SecretStr = Field(min_length=32)
     public_url: Annotated[str, AfterValidator(normalize_base_url)]
-    smtp_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"])]
+    smtp_url: Annotated[
+        AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)
+    ]
     media_store_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["file", "s3"])]
 
     auth_rate_limit: RateLimit = "30/minute"
@@ -49,6 +59,7 @@ class Settings(BaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     mail_sender: str | None = None
     cors_origins: list[str] = []
+    log_level: LogLevel = "info"
 
     @field_validator("secret_key")
     @classmethod
@@ -63,6 +74,13 @@ class Settings(BaseSettings):
         return f"haribiyori{self.database_url.path or ''}"
 
 
+def describe_invalid_settings(error: ValidationError) -> str:
+    return "; ".join(f"{str(issue['loc'][0]).upper()}: {issue['msg']}" for issue in error.errors())
+
+
 @cache
 def get_settings() -> Settings:
-    return Settings()
+    try:
+        return Settings()
+    except ValidationError as error:
+        raise SettingsError(f"Invalid environment: {describe_invalid_settings(error)}") from error

@@ -7,7 +7,7 @@ from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
 import structlog
-from sqlalchemy import select
+from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.clock import get_now
@@ -16,6 +16,7 @@ from haribiyori.settings import get_settings
 
 SMTP_TIMEOUT_SECONDS = 10
 MAX_RETRY_DELAY_SECONDS = 120
+TRY_DELIVERY_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("mail_delivery")))
 
 logger = structlog.get_logger()
 
@@ -51,8 +52,20 @@ async def send_message(message: EmailMessage) -> None:
     )
 
 
+def schedule_retry(mail: OutboxMail) -> None:
+    mail.attempt_count += 1
+    delay_seconds = min(2**mail.attempt_count, MAX_RETRY_DELAY_SECONDS)
+    mail.next_attempt_at = get_now() + timedelta(seconds=delay_seconds)
+
+
 async def deliver_next_mail(session: AsyncSession) -> bool:
-    """Attempt the mail that has been due longest. Return False when none is due."""
+    """Attempt the mail that has been due longest. Return whether to go on with the next one.
+
+    One run sends at a time and ends at a connection failure, so that a stalled SMTP server
+    cannot occupy the worker processes that the other jobs need.
+    """
+    if not await session.scalar(TRY_DELIVERY_LOCK):
+        return False
     mail = await session.scalar(
         select(OutboxMail)
         .where(OutboxMail.next_attempt_at <= get_now())
@@ -71,9 +84,8 @@ async def deliver_next_mail(session: AsyncSession) -> bool:
         await send_message(build_message(mail))
     except (aiosmtplib.SMTPException, OSError) as error:
         logger.warning("mail_not_sent", mail_id=str(mail.id), error_type=type(error).__name__)
-        mail.attempt_count += 1
-        delay_seconds = min(2**mail.attempt_count, MAX_RETRY_DELAY_SECONDS)
-        mail.next_attempt_at = get_now() + timedelta(seconds=delay_seconds)
-    else:
-        await session.delete(mail)
+        schedule_retry(mail)
+        # aiosmtplib's connection errors and timeouts are also instances of OSError.
+        return not isinstance(error, OSError)
+    await session.delete(mail)
     return True

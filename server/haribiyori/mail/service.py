@@ -32,7 +32,9 @@ def queue_mail(
     recipient: str,
     template: MailTemplate,
     values: Mapping[str, object],
+    lifetime: timedelta = MAIL_LIFETIME,
 ) -> None:
+    """Queue a mail, which is dropped if it cannot be sent within `lifetime`."""
     text = template[user.locale]
     session.add(
         OutboxMail(
@@ -40,7 +42,7 @@ def queue_mail(
             recipient=recipient,
             subject=SUBJECT_PREFIXES[user.locale] + text.subject,
             body=text.body.format_map(values),
-            expires_at=get_now() + MAIL_LIFETIME,
+            expires_at=get_now() + lifetime,
         )
     )
 

@@ -13,7 +13,8 @@ class Outbox:
 
     async def list_mails(self, recipient):
         statement = select(OutboxMail).where(OutboxMail.recipient == recipient)
-        return (await self.execute_sql(statement.order_by(OutboxMail.expires_at))).scalars().all()
+        result = await self.execute_sql(statement.order_by(OutboxMail.next_attempt_at))
+        return result.scalars().all()
 
     async def list_subjects(self, recipient):
         return [mail.subject for mail in await self.list_mails(recipient)]

@@ -177,6 +177,30 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("clinic_id", name=op.f("pk_event_counter")),
     )
     op.create_table(
+        "link",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("email_hash", sa.Text(), nullable=False),
+        sa.Column("birth_year", sa.Integer(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("linked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("account_email_hashes", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("progress_enabled_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("progress_interval_days", sa.Integer(), nullable=False),
+        sa.Column("clinic_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.CheckConstraint(
+            "(user_id IS NULL) = (linked_at IS NULL)", name=op.f("ck_link_linked_at")
+        ),
+        sa.ForeignKeyConstraint(["clinic_id"], ["clinic.id"], name=op.f("fk_link_clinic_id")),
+        sa.ForeignKeyConstraint(
+            ["user_id"], ["user_account.id"], name=op.f("fk_link_user_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_link")),
+        sa.UniqueConstraint("clinic_id", "external_id", name=op.f("uq_link_clinic_id_external_id")),
+        sa.UniqueConstraint("user_id", "clinic_id", name=op.f("uq_link_user_id_clinic_id")),
+    )
+    op.create_index(op.f("ix_link_email_hash"), "link", ["email_hash"], unique=False)
+    op.create_table(
         "mailed_code",
         sa.Column("user_id", sa.Uuid(), nullable=False),
         sa.Column(
@@ -254,6 +278,39 @@ def upgrade() -> None:
         op.f("ix_outbox_mail_next_attempt_at"), "outbox_mail", ["next_attempt_at"], unique=False
     )
     op.create_index(op.f("ix_outbox_mail_user_id"), "outbox_mail", ["user_id"], unique=False)
+    op.create_table(
+        "progress_report",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("clinic_id", sa.Uuid(), nullable=False),
+        sa.Column("report_date", sa.Date(), nullable=False),
+        sa.Column("pain", sa.Integer(), nullable=False),
+        sa.Column("symptoms", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("comment", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["clinic_id"], ["clinic.id"], name=op.f("fk_progress_report_clinic_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_progress_report_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_progress_report")),
+        sa.UniqueConstraint(
+            "user_id",
+            "clinic_id",
+            "report_date",
+            name=op.f("uq_progress_report_user_id_clinic_id_report_date"),
+        ),
+    )
+    op.create_index(
+        op.f("ix_progress_report_clinic_id_created_at"),
+        "progress_report",
+        ["clinic_id", "created_at"],
+        unique=False,
+    )
     op.create_table(
         "sign_in",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -431,6 +488,50 @@ def upgrade() -> None:
         postgresql_where=sa.text("state = 'open'"),
     )
     op.create_table(
+        "treatment_record",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=True),
+        sa.Column("link_external_id", sa.Text(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("methods", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("points", postgresql.ARRAY(sa.Text()), nullable=False),
+        sa.Column("notes", sa.Text(), nullable=False),
+        sa.Column("pain_before", sa.Integer(), nullable=True),
+        sa.Column("pain_after", sa.Integer(), nullable=True),
+        sa.Column("shared_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("clinic_id", sa.Uuid(), nullable=False),
+        sa.Column("external_id", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["clinic_id"], ["clinic.id"], name=op.f("fk_treatment_record_clinic_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff.id"], name=op.f("fk_treatment_record_staff_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_treatment_record_user_id"),
+            ondelete="SET NULL",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_treatment_record")),
+        sa.UniqueConstraint(
+            "clinic_id", "external_id", name=op.f("uq_treatment_record_clinic_id_external_id")
+        ),
+    )
+    op.create_index(
+        op.f("ix_treatment_record_clinic_id_date"),
+        "treatment_record",
+        ["clinic_id", "date"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_treatment_record_user_id_date"),
+        "treatment_record",
+        ["user_id", "date"],
+        unique=False,
+    )
+    op.create_table(
         "booking_slot",
         sa.Column("slot_id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -486,13 +587,38 @@ def upgrade() -> None:
         sa.UniqueConstraint("booking_id", name=op.f("uq_questionnaire_booking_id")),
     )
     op.create_index(op.f("ix_questionnaire_user_id"), "questionnaire", ["user_id"], unique=False)
+    op.create_table(
+        "record_photo",
+        sa.Column("record_id", sa.Uuid(), nullable=False),
+        sa.Column("position", sa.Integer(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column(
+            "label",
+            sa.Enum("before", "after", name="photolabel", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_record_photo_media_id")),
+        sa.ForeignKeyConstraint(
+            ["record_id"],
+            ["treatment_record.id"],
+            name=op.f("fk_record_photo_record_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("record_id", "position", name=op.f("pk_record_photo")),
+    )
+    op.create_index(op.f("ix_record_photo_media_id"), "record_photo", ["media_id"], unique=False)
 
 
 def downgrade() -> None:
+    op.drop_index(op.f("ix_record_photo_media_id"), table_name="record_photo")
+    op.drop_table("record_photo")
     op.drop_index(op.f("ix_questionnaire_user_id"), table_name="questionnaire")
     op.drop_table("questionnaire")
     op.drop_index(op.f("ix_booking_slot_booking_id"), table_name="booking_slot")
     op.drop_table("booking_slot")
+    op.drop_index(op.f("ix_treatment_record_user_id_date"), table_name="treatment_record")
+    op.drop_index(op.f("ix_treatment_record_clinic_id_date"), table_name="treatment_record")
+    op.drop_table("treatment_record")
     op.drop_index(
         "ix_slot_open",
         table_name="slot",
@@ -518,6 +644,8 @@ def downgrade() -> None:
     op.drop_table("staff")
     op.drop_index(op.f("ix_sign_in_user_id"), table_name="sign_in")
     op.drop_table("sign_in")
+    op.drop_index(op.f("ix_progress_report_clinic_id_created_at"), table_name="progress_report")
+    op.drop_table("progress_report")
     op.drop_index(op.f("ix_outbox_mail_user_id"), table_name="outbox_mail")
     op.drop_index(op.f("ix_outbox_mail_next_attempt_at"), table_name="outbox_mail")
     op.drop_table("outbox_mail")
@@ -526,6 +654,8 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_media_clinic_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("mailed_code")
+    op.drop_index(op.f("ix_link_email_hash"), table_name="link")
+    op.drop_table("link")
     op.drop_table("event_counter")
     op.drop_index(op.f("ix_coupon_user_id"), table_name="coupon")
     op.drop_table("coupon")

@@ -1,0 +1,92 @@
+"""The questions of each visit purpose."""
+
+from datetime import date
+from enum import StrEnum, auto
+from typing import Annotated, TypeVar
+
+from pydantic import AfterValidator, ConfigDict, Field
+
+from haribiyori.questionnaires.models import VisitPurpose
+from haribiyori.schemas import Schema, Text
+
+Choice = TypeVar("Choice", bound=StrEnum)
+
+
+def normalize_choices(choices: list[Choice]) -> list[Choice]:
+    """Remove repeats and sort in declaration order, so that equal selections compare equal."""
+    return sorted(set(choices), key=lambda choice: list(type(choice)).index(choice))
+
+
+Choices = Annotated[list[Choice], Field(max_length=100), AfterValidator(normalize_choices)]
+
+
+class SafetyAnswer(StrEnum):
+    YES = auto()
+    NO = auto()
+    NOT_SURE = auto()
+
+
+class Onset(StrEnum):
+    WITHIN_WEEK = auto()
+    WITHIN_MONTH = auto()
+    WITHIN_SIX_MONTHS = auto()
+    EARLIER = auto()
+    UNKNOWN = auto()
+    NO_SYMPTOMS = auto()
+    EXACT_DATE = auto()
+
+
+class MedicalCare(StrEnum):
+    ONGOING = auto()
+    PAST = auto()
+    NEVER = auto()
+
+
+class BeautyConcern(StrEnum):
+    SAGGING = auto()
+    WRINKLES = auto()
+    DULLNESS = auto()
+    PUFFINESS = auto()
+    DARK_CIRCLES = auto()
+    SKIN_TROUBLE = auto()
+
+
+class CommonAnswers(Schema):
+    model_config = ConfigDict(extra="forbid")
+
+    complaint: Text = Field(min_length=1, max_length=1000)
+    onset: Onset
+    onset_date: date | None = Field(
+        default=None,
+        ge=date(1900, 1, 1),
+        description="Set if and only if `onset` is `exact_date`.",
+    )
+    history: Text = Field(default="", max_length=1000)
+    medications: Text = Field(default="", max_length=1000)
+    pregnancy: SafetyAnswer
+    pacemaker: SafetyAnswer
+    blood_thinners: SafetyAnswer
+    metal_allergy: SafetyAnswer
+    fainting: SafetyAnswer
+
+
+class IllnessAnswers(CommonAnswers):
+    medical_care: MedicalCare = Field(description="Whether a doctor has seen this complaint.")
+
+
+class UpkeepBeautyAnswers(CommonAnswers):
+    beauty_concerns: Choices[BeautyConcern]
+
+
+class SportsAnswers(CommonAnswers):
+    sport: Text = Field(min_length=1, max_length=100)
+    position: Text = Field(default="", max_length=100)
+
+
+Answers = IllnessAnswers | UpkeepBeautyAnswers | SportsAnswers
+
+ANSWER_SCHEMAS: dict[VisitPurpose, type[Answers]] = {
+    VisitPurpose.ILLNESS: IllnessAnswers,
+    VisitPurpose.UPKEEP_BEAUTY: UpkeepBeautyAnswers,
+    VisitPurpose.SPORTS: SportsAnswers,
+}

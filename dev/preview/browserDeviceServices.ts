@@ -5,6 +5,7 @@ import type {
 } from '../../src/device/DeviceServices';
 import {BrowserDatePicker} from './BrowserDatePicker';
 import {browserFileStorage} from './browserFileStorage';
+import {browserNotifications} from './browserNotifications';
 import {browserPhotoPicker} from './browserPhotoPicker';
 
 const keychain: Keychain = {
@@ -37,5 +38,6 @@ export const browserDeviceServices: DeviceServices = {
   files: browserFileStorage,
   photoPicker: browserPhotoPicker,
   clipboard: {copyText: text => navigator.clipboard.writeText(text)},
+  notifications: browserNotifications,
   DatePicker: BrowserDatePicker,
 };

@@ -7,6 +7,7 @@ export type DeviceServices = {
   files: FileStorage;
   photoPicker: PhotoPicker;
   clipboard: Clipboard;
+  notifications: NotificationService;
   DatePicker: ComponentType<DatePickerProps>;
 };
 
@@ -63,6 +64,33 @@ export type PhotoResult =
 export type PhotoPicker = {pickPhoto(): Promise<PhotoResult>};
 
 export type Clipboard = {copyText(text: string): void};
+
+/** What a notification is about: a booking by its id, or a progress report by its clinic's id. */
+export type NotificationTarget = {kind: 'booking' | 'progress'; id: string};
+
+export type LocalNotification = {
+  id: string;
+  timestamp: number;
+  title: string;
+  body: string;
+  /** The name of `target.kind` in Android's notification settings. */
+  channelName: string;
+  target: NotificationTarget;
+};
+
+export type NotificationService = {
+  hasPermission(): Promise<boolean>;
+  /** Shows the system prompt if the system still allows one. Returns whether it is granted. */
+  requestPermission(): Promise<boolean>;
+  openSystemSettings(): Promise<void>;
+  /** Returns the ids of the pending and the displayed notifications. */
+  listNotificationIds(): Promise<string[]>;
+  /** Rejects a `timestamp` in the past. */
+  scheduleNotification(notification: LocalNotification): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  /** Also reports the press that launched the app. Returns a function that removes `listener`. */
+  setPressListener(listener: (target: NotificationTarget) => void): () => void;
+};
 
 /** The picker is open while it is mounted. Dates have the form YYYY-MM-DD. */
 export type DatePickerProps = {

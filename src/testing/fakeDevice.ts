@@ -35,6 +35,43 @@ function createFakeFileStorage() {
   };
 }
 
+/** Starts without permission, and grants it on request. */
+function createFakeNotifications() {
+  const notificationsById = new Map();
+  let pressListener = null;
+  const service = {
+    isGranted: false,
+    /** The target of the notification whose press launches the app. */
+    launchTarget: null,
+    listNotifications: () => [...notificationsById.values()],
+    pressNotification: target => pressListener(target),
+
+    hasPermission: async () => service.isGranted,
+    requestPermission: jest.fn(async () => {
+      service.isGranted = true;
+      return true;
+    }),
+    openSystemSettings: jest.fn(async () => {}),
+    listNotificationIds: async () => [...notificationsById.keys()],
+    scheduleNotification: jest.fn(async notification => {
+      notificationsById.set(notification.id, notification);
+    }),
+    async cancelNotification(id) {
+      notificationsById.delete(id);
+    },
+    setPressListener(listener) {
+      pressListener = listener;
+      if (service.launchTarget) {
+        listener(service.launchTarget);
+      }
+      return () => {
+        pressListener = null;
+      };
+    },
+  };
+  return service;
+}
+
 export function createFakeDevice() {
   return {
     keychain: createFakeKeychain(),
@@ -42,6 +79,7 @@ export function createFakeDevice() {
     files: createFakeFileStorage(),
     photoPicker: {pickPhoto: jest.fn(async () => ({status: 'cancelled'}))},
     clipboard: {copyText: jest.fn()},
+    notifications: createFakeNotifications(),
     DatePicker: jest.fn(() => null),
   };
 }

@@ -11,6 +11,11 @@ class MenuUnavailableError(ApiError):
     code = "menu_unavailable"
 
 
+class PriceChangedError(ApiError):
+    status_code = 409
+    code = "price_changed"
+
+
 class BookingOverlapError(ApiError):
     status_code = 409
     code = "booking_overlap"

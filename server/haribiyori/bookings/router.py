@@ -23,6 +23,7 @@ CREATE_ERRORS = (
     CouponUnavailableError,
     errors.SlotTooSoonError,
     errors.MenuUnavailableError,
+    errors.PriceChangedError,
     errors.BookingOverlapError,
     errors.BookingLimitExceededError,
     errors.IdempotencyKeyReusedError,

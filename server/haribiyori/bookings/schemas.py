@@ -9,7 +9,7 @@ from haribiyori.bookings.models import BookingStatus, CancelReason, StaffPrefere
 from haribiyori.clinics.schemas import ClinicSummary, StaffSummary
 from haribiyori.pagination import PageParameters
 from haribiyori.questionnaires.schemas import QuestionnaireRead
-from haribiyori.schemas import Schema, Text, Timestamp
+from haribiyori.schemas import Schema, Text, Timestamp, Yen
 
 
 class BookingRequest(Schema):
@@ -23,6 +23,9 @@ class BookingRequest(Schema):
     expected_start: Timestamp | None = Field(
         default=None,
         description="The start that the patient saw. If the slot has moved since: `slot_taken`.",
+    )
+    expected_total_yen: Yen | None = Field(
+        default=None, description="The total that the patient saw. If it differs: `price_changed`."
     )
 
 

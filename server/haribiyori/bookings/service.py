@@ -18,6 +18,7 @@ from haribiyori.bookings.allocation import (
 from haribiyori.bookings.errors import (
     IdempotencyKeyReusedError,
     MenuUnavailableError,
+    PriceChangedError,
     SlotTooSoonError,
 )
 from haribiyori.bookings.limits import enforce_patient_limits
@@ -181,6 +182,10 @@ async def create_booking(
     if replaced_booking:
         await carry_over_visit(
             session, booking=booking, replaced_booking=replaced_booking, request=request
+        )
+    if request.expected_total_yen not in (None, booking.total_yen):
+        raise PriceChangedError(
+            f"totalYen is {booking.total_yen}; expectedTotalYen is {request.expected_total_yen}"
         )
     notify_clinic(session, booking, EventType.BOOKING_CREATED)
     return await get_booking(session, booking.id)

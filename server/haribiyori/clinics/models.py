@@ -13,6 +13,8 @@ from haribiyori.media.urls import build_media_url, build_thumbnail_url
 
 DEFAULT_TIME_ZONE = "Asia/Tokyo"
 UNIT_VECTOR_SQL = "cube(ARRAY[cosd({lat}) * cosd({lng}), cosd({lat}) * sind({lng}), sind({lat})])"
+# Japanese words are often one or two characters long, which a trigram index cannot find.
+SEARCH_CHARACTERS_SQL = "string_to_array(search_text, NULL::text)"
 
 
 class Specialty(StrEnum):
@@ -78,6 +80,7 @@ class Clinic(Base):
     __table_args__ = (
         Index(None, "area", "id", postgresql_where=text("is_listed")),
         Index(None, "location", postgresql_using="gist", postgresql_where=text("is_listed")),
+        Index("ix_clinic_search_characters", text(SEARCH_CHARACTERS_SQL), postgresql_using="gin"),
     )
 
     id: Mapped[PrimaryKey]

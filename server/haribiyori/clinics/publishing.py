@@ -12,7 +12,7 @@ from haribiyori.clinics.errors import StaffHasBookingsError
 from haribiyori.clinics.external_ids import get_by_external_id, upsert_by_external_id
 from haribiyori.clinics.models import Clinic, Menu, Staff
 from haribiyori.clinics.schemas import MenuWrite, ProfileWrite, StaffWrite
-from haribiyori.clinics.search_text import normalize_search_text
+from haribiyori.clinics.search_text import build_search_text
 from haribiyori.clinics.service import load_clinic_details, lock_clinic
 from haribiyori.media.models import Media
 from haribiyori.media.service import require_clinic_media
@@ -25,7 +25,7 @@ async def update_derived_columns(session: AsyncSession, clinic_id: UUID) -> Clin
     clinic = await load_clinic_details(session, clinic_id)
     staff_specialties = [specialty for staff in clinic.staff for specialty in staff.specialties]
     search_terms = [clinic.name, clinic.area, clinic.address, *clinic.keywords, *staff_specialties]
-    clinic.search_text = normalize_search_text(" ".join(dict.fromkeys(search_terms)))
+    clinic.search_text = build_search_text(search_terms)
     clinic.female_staff_ids = [staff.id for staff in clinic.staff if staff.sex is Sex.FEMALE]
     clinic.min_menu_minutes = min((menu.minutes for menu in clinic.menus), default=None)
     clinic.min_price_yen = min((menu.price_yen for menu in clinic.menus), default=None)

@@ -22,6 +22,7 @@ class Slot(ClinicResource):
         UniqueConstraint("clinic_id", "external_id"),
         CheckConstraint('start < "end"', name="start_before_end"),
         Index(None, "clinic_id", "start"),
+        Index(None, "start", "clinic_id"),
         Index(
             "ix_slot_open",
             "clinic_id",

@@ -73,6 +73,13 @@ def upgrade() -> None:
         postgresql_using="gist",
         postgresql_where=sa.text("is_listed"),
     )
+    op.create_index(
+        "ix_clinic_search_characters",
+        "clinic",
+        [sa.literal_column("string_to_array(search_text, NULL::text)")],
+        unique=False,
+        postgresql_using="gin",
+    )
     op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -487,6 +494,7 @@ def upgrade() -> None:
         postgresql_include=["end", "staff_id", "id"],
         postgresql_where=sa.text("state = 'open'"),
     )
+    op.create_index(op.f("ix_slot_start_clinic_id"), "slot", ["start", "clinic_id"], unique=False)
     op.create_table(
         "treatment_record",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -619,6 +627,7 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_treatment_record_user_id_date"), table_name="treatment_record")
     op.drop_index(op.f("ix_treatment_record_clinic_id_date"), table_name="treatment_record")
     op.drop_table("treatment_record")
+    op.drop_index(op.f("ix_slot_start_clinic_id"), table_name="slot")
     op.drop_index(
         "ix_slot_open",
         table_name="slot",
@@ -669,6 +678,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("NOT is_active"),
     )
     op.drop_table("user_account")
+    op.drop_index("ix_clinic_search_characters", table_name="clinic", postgresql_using="gin")
     op.drop_index(
         op.f("ix_clinic_location"),
         table_name="clinic",

@@ -29,13 +29,14 @@ async def send_code(
 ) -> None:
     """Mail a new code, which replaces the previous one of the same type."""
     code = f"{secrets.randbelow(1_000_000):06d}"
+    lifetime = timedelta(minutes=CODE_LIFETIME_MINUTES)
     await session.merge(
         MailedCode(
             user_id=user.id,
             purpose=code_type.purpose,
             code_hash=compute_keyed_hash(user.id, recipient, code),
             failed_attempt_count=0,
-            expires_at=get_now() + timedelta(minutes=CODE_LIFETIME_MINUTES),
+            expires_at=get_now() + lifetime,
         )
     )
     queue_mail(
@@ -44,6 +45,7 @@ async def send_code(
         recipient=recipient,
         template=code_type.mail_template,
         values={"code": code, "minutes": CODE_LIFETIME_MINUTES},
+        lifetime=lifetime,
     )
 
 

@@ -9,6 +9,7 @@ from haribiyori.accounts.locking import lock_active_user
 from haribiyori.accounts.manager import UserManager
 from haribiyori.accounts.models import SignIn, User
 from haribiyori.accounts.service import replace_password
+from haribiyori.links.service import activate_links
 from haribiyori.profiles.errors import BirthYearLockedError, WrongPasswordError
 from haribiyori.profiles.schemas import PasswordChangeRequest, UserUpdate
 
@@ -28,6 +29,7 @@ async def change_birth_year(session: AsyncSession, *, user: User, birth_year: in
         raise BirthYearLockedError
     user.birth_year = birth_year
     user.can_change_birth_year = False
+    await activate_links(session, user=user)
 
 
 async def change_password(

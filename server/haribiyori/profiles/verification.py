@@ -13,6 +13,7 @@ from haribiyori.accounts.locking import lock_active_user
 from haribiyori.accounts.mails import VERIFICATION_CODE
 from haribiyori.accounts.manager import UserManager
 from haribiyori.accounts.models import User
+from haribiyori.links.service import activate_links
 from haribiyori.mail.service import queue_notice
 from haribiyori.profiles.errors import WrongPasswordError
 from haribiyori.profiles.mails import EMAIL_CHANGED_MAIL
@@ -48,6 +49,7 @@ async def verify_email(session: AsyncSession, *, user_id: UUID, code: str) -> Us
     if email != user.email:
         await replace_email(session, user=user, email=email)
     user.is_verified = True
+    await activate_links(session, user=user)
     return user
 
 

@@ -33,6 +33,13 @@ export const en = {
       'This booking has changed. Please check its status.',
     idempotency_key_reused:
       'This booking was already made, without your last edit.',
+    price_changed: 'The price has changed',
+    waitlist_limit_exceeded:
+      'You can be on up to 10 waitlists. Remove one in Bookings.',
+    questionnaire_already_sent:
+      'This questionnaire was already sent with other answers.',
+    progress_disabled: 'This clinic is not taking progress reports.',
+    progress_already_sent: 'Already sent today',
   },
 };
 
@@ -68,5 +75,12 @@ export const ja: Japanese<typeof en> = {
       'ご予約の状況が変わりました。最新の内容をご確認ください。',
     idempotency_key_reused:
       'このご予約は、編集前の内容ですでに受け付けています。',
+    price_changed: '料金が変更されました',
+    waitlist_limit_exceeded:
+      'キャンセル待ちは10件までです。予約一覧から不要なものを解除してください。',
+    questionnaire_already_sent:
+      'この問診票は、別の内容ですでに送信されています。',
+    progress_disabled: 'この鍼灸院では経過報告を受け付けていません。',
+    progress_already_sent: '本日は送信済みです',
   },
 };

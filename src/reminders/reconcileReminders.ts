@@ -3,11 +3,14 @@ import type {
   NotificationService,
 } from '../device/DeviceServices';
 import {i18n} from '../i18n';
+import {createTaskQueue} from '../utils/taskQueue';
 import type {Reminder, ReminderSchedule} from './reminderSchedule';
 import {getReminderTarget} from './reminderTargets';
 import {formatReminder} from './reminderText';
 
-let lastReconciliation: Promise<unknown> = Promise.resolve();
+const enqueueTask = createTaskQueue();
+// A force stop on Android drops alarms that Notifee still lists, so each launch schedules them again.
+const idsScheduledSinceLaunch = new Set<string>();
 
 function buildNotification(reminder: Reminder): LocalNotification {
   const {kind, timestamp} = reminder;
@@ -41,9 +44,12 @@ async function applySchedule(
     }
   }
   for (const notification of pendingNotifications) {
-    const isInFuture = notification.timestamp > Date.now();
-    if (isInFuture && !existingIds.includes(notification.id)) {
+    const {id, timestamp} = notification;
+    const isScheduled =
+      existingIds.includes(id) && idsScheduledSinceLaunch.has(id);
+    if (!isScheduled && timestamp > Date.now()) {
       await service.scheduleNotification(notification);
+      idsScheduledSinceLaunch.add(id);
     }
   }
 }
@@ -56,11 +62,7 @@ export function reconcileReminders(
   service: NotificationService,
   schedule: ReminderSchedule,
 ): Promise<void> {
-  const reconciliation = lastReconciliation.then(() =>
-    applySchedule(service, schedule),
-  );
-  lastReconciliation = Promise.allSettled([reconciliation]);
-  return reconciliation;
+  return enqueueTask(() => applySchedule(service, schedule));
 }
 
 export function cancelAllReminders(

@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import {useBookings} from '../hooks/bookings';
+import {useLinks} from '../hooks/links';
 import {useNow} from '../hooks/useNow';
 import {buildReminderSchedule, type ReminderSchedule} from './reminderSchedule';
 import {useReminderSettings} from './useReminderSettings';
@@ -7,6 +8,7 @@ import {useReminderSettings} from './useReminderSettings';
 /** Returns the schedule of the kinds that are on, or undefined until the settings are read. */
 export function useReminderSchedule(): ReminderSchedule | undefined {
   const {data: bookings} = useBookings('upcoming');
+  const {data: links} = useLinks();
   const {settings} = useReminderSettings();
   const now = useNow();
 
@@ -15,9 +17,9 @@ export function useReminderSchedule(): ReminderSchedule | undefined {
       settings &&
       buildReminderSchedule({
         bookings: settings.booking && bookings ? bookings : [],
-        links: [],
+        links: settings.progress && links ? links : [],
         now,
       }),
-    [bookings, settings, now],
+    [bookings, links, settings, now],
   );
 }

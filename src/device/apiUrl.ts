@@ -1,6 +1,27 @@
-import {Platform} from 'react-native';
+import {TurboModuleRegistry, type TurboModule} from 'react-native';
+
+const DEVELOPMENT_API_PORT = 8000;
+
+/** babel.config.js replaces it with HARIBIYORI_API_URL in a release bundle. */
+declare const __RELEASE_API_URL__: string;
+
+type SourceCodeModule = TurboModule & {getConstants(): {scriptURL: string}};
+
+/** The development server runs on Metro's computer, whose address differs for each device. */
+function getDevelopmentApiUrl(): string {
+  const {scriptURL} =
+    TurboModuleRegistry.getEnforcing<SourceCodeModule>(
+      'SourceCode',
+    ).getConstants();
+  const {hostname} = new URL(scriptURL);
+  if (!hostname) {
+    throw new Error(
+      `A debug build must load its bundle from Metro, got scriptURL ${scriptURL}`,
+    );
+  }
+  return `http://${hostname}:${DEVELOPMENT_API_PORT}`;
+}
 
 export function getApiUrl(): string {
-  // The Android emulator reaches its host at 10.0.2.2.
-  return `http://${Platform.OS === 'android' ? '10.0.2.2' : 'localhost'}:8000`;
+  return __DEV__ ? getDevelopmentApiUrl() : __RELEASE_API_URL__;
 }

@@ -29,6 +29,7 @@ export const location: LocationService = {
   async requestPosition() {
     const isAndroid = Platform.OS === 'android';
     Geolocation.setRNConfiguration({
+      // On Android the library's own request includes precise location.
       skipPermissionRequests: isAndroid,
       authorizationLevel: 'whenInUse',
       locationProvider: 'android',

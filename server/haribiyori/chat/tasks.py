@@ -1,1 +1,6 @@
-def mail_unread_replies() -> None: ...
+from haribiyori.chat.read_state import mail_next_unread_reply
+from haribiyori.jobs import drain_queue
+
+
+def mail_unread_replies() -> None:
+    drain_queue(mail_next_unread_reply)

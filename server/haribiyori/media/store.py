@@ -6,6 +6,7 @@ from uuid import UUID
 
 from obstore.store import LocalStore, S3Store
 
+from haribiyori.errors import NotFoundError
 from haribiyori.media.schemas import MediaVariant
 from haribiyori.settings import get_settings
 
@@ -27,7 +28,10 @@ async def write_media_file(media_id: UUID, variant: MediaVariant, content: bytes
 
 
 async def read_media_file(media_id: UUID, variant: MediaVariant) -> bytes:
-    result = await get_object_store().get_async(build_object_key(media_id, variant))
+    try:
+        result = await get_object_store().get_async(build_object_key(media_id, variant))
+    except FileNotFoundError as error:
+        raise NotFoundError("Media file", media_id) from error
     return bytes(await result.bytes_async())
 
 

@@ -8,6 +8,8 @@ def create_socket_server() -> socketio.AsyncServer:
     return socketio.AsyncServer(
         async_mode="asgi",
         transports=["websocket"],
+        # The events of one socket run one at a time, so its messages are stored in order.
+        async_handlers=False,
         # The handshake carries a token and no cookie, so its origin grants nothing.
         cors_allowed_origins="*",
         client_manager=socketio.AsyncRedisManager(

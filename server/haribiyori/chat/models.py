@@ -8,7 +8,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from haribiyori.accounts.models import User
 from haribiyori.clinics.models import Clinic
-from haribiyori.database import Base, ClinicForeignKey, CreationTime, PrimaryKey, UserForeignKey
+from haribiyori.database import Base, ClinicForeignKey, PrimaryKey, UserForeignKey
 from haribiyori.media.models import Media
 
 

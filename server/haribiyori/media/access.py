@@ -5,11 +5,13 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from haribiyori.chat.models import ChatThread, Message
+from haribiyori.chat.models import ChatRole, ChatThread, Message
 from haribiyori.chat.participants import Participant, authenticate_participant
 from haribiyori.chat.queries import SELECT_THREADS
 from haribiyori.errors import NotFoundError, UnauthorizedError
 from haribiyori.media.models import Media
+from haribiyori.records.models import RecordPhoto, TreatmentRecord
+from haribiyori.records.visibility import match_visible_record
 
 
 def match_readable_media(viewer: Participant) -> ColumnElement[bool]:
@@ -18,8 +20,14 @@ def match_readable_media(viewer: Participant) -> ColumnElement[bool]:
         .where(Message.media_id == Media.id, viewer.match_own_thread())
         .exists()
     )
-    condition = viewer.match_own_upload() | is_in_own_thread
-    return condition
+    if viewer.role is ChatRole.CLINIC:
+        return viewer.match_own_upload() | is_in_own_thread
+    is_in_visible_record = exists().where(
+        RecordPhoto.media_id == Media.id,
+        RecordPhoto.record_id == TreatmentRecord.id,
+        match_visible_record(viewer.id),
+    )
+    return viewer.match_own_upload() | is_in_own_thread | is_in_visible_record
 
 
 async def get_readable_media(session: AsyncSession, *, media_id: UUID, token: str | None) -> Media:

@@ -1,6 +1,7 @@
 """Image files in the directory or S3 bucket that MEDIA_STORE_URL names."""
 
 from contextlib import suppress
+from datetime import timedelta
 from functools import cache
 from uuid import UUID
 
@@ -16,7 +17,12 @@ def get_object_store() -> LocalStore | S3Store:
     store_url = get_settings().media_store_url
     if store_url.scheme == "file":
         return LocalStore.from_url(str(store_url), mkdir=True)
-    return S3Store.from_url(str(store_url))
+    # By default obstore retries an unreachable bucket for three minutes.
+    return S3Store.from_url(
+        str(store_url),
+        retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=5)},
+        client_options={"connect_timeout": "2s", "timeout": "15s"},
+    )
 
 
 def build_object_key(media_id: UUID, variant: MediaVariant) -> str:

@@ -13,7 +13,8 @@ from haribiyori.chat import read_state, service
 from haribiyori.chat.participants import Participant, authenticate_participant
 from haribiyori.chat.schemas import SocketMarkReadRequest, SocketMessageRequest
 from haribiyori.error_handlers import convert_validation_issues
-from haribiyori.errors import ApiError, InternalError
+from haribiyori.errors import ApiError, InternalError, ServiceUnavailableError
+from haribiyori.outages import is_outage
 from haribiyori.realtime.credentials import SocketCredential, build_credential
 from haribiyori.realtime.schemas import SocketHandshake
 from haribiyori.resources import Resources
@@ -36,7 +37,8 @@ def parse_payload(schema: type[Payload], payload: object) -> Payload:
 def serialize_error(error: Exception) -> dict[str, Any]:
     if not isinstance(error, ApiError):
         logger.error("socket_event_failed", exc_info=error)
-        error = InternalError("Unexpected server error")
+        error_class = ServiceUnavailableError if is_outage(error) else InternalError
+        error = error_class("The server could not handle the event")
     return error.body.model_dump(by_alias=True, exclude_none=True)
 
 

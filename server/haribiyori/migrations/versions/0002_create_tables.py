@@ -124,6 +124,43 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_active"),
     )
     op.create_table(
+        "chat_thread",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("clinic_id", sa.Uuid(), nullable=False),
+        sa.Column("last_sequence", sa.Integer(), nullable=False),
+        sa.Column("last_message_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("patient_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("patient_unread_count", sa.Integer(), nullable=False),
+        sa.Column("clinic_read_sequence", sa.Integer(), nullable=False),
+        sa.Column("clinic_unread_count", sa.Integer(), nullable=False),
+        sa.Column("unread_mail_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["clinic_id"], ["clinic.id"], name=op.f("fk_chat_thread_clinic_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_chat_thread_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_chat_thread")),
+        sa.UniqueConstraint("user_id", "clinic_id", name=op.f("uq_chat_thread_user_id_clinic_id")),
+    )
+    op.create_index(
+        op.f("ix_chat_thread_clinic_id_last_message_at_id"),
+        "chat_thread",
+        ["clinic_id", "last_message_at", "id"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_chat_thread_unread_mail_due_at"),
+        "chat_thread",
+        ["unread_mail_due_at"],
+        unique=False,
+        postgresql_where=sa.text("unread_mail_due_at IS NOT NULL"),
+    )
+    op.create_table(
         "clinic_event",
         sa.Column("clinic_id", sa.Uuid(), nullable=False),
         sa.Column("sequence", sa.Integer(), nullable=False),
@@ -243,11 +280,19 @@ def upgrade() -> None:
         sa.Column("width", sa.Integer(), nullable=False),
         sa.Column("height", sa.Integer(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("unattached_since", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(["clinic_id"], ["clinic.id"], name=op.f("fk_media_clinic_id")),
         sa.ForeignKeyConstraint(["user_id"], ["user_account.id"], name=op.f("fk_media_user_id")),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_media")),
     )
     op.create_index(op.f("ix_media_clinic_id"), "media", ["clinic_id"], unique=False)
+    op.create_index(
+        op.f("ix_media_unattached_since"),
+        "media",
+        ["unattached_since"],
+        unique=False,
+        postgresql_where=sa.text("unattached_since IS NOT NULL"),
+    )
     op.create_index(op.f("ix_media_user_id"), "media", ["user_id"], unique=False)
     op.create_table(
         "menu",
@@ -335,6 +380,43 @@ def upgrade() -> None:
         sa.UniqueConstraint("refresh_token_hash", name=op.f("uq_sign_in_refresh_token_hash")),
     )
     op.create_index(op.f("ix_sign_in_user_id"), "sign_in", ["user_id"], unique=False)
+    op.create_table(
+        "message",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("thread_id", sa.Uuid(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.Column(
+            "sender_role",
+            sa.Enum("patient", "clinic", name="chatrole", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("client_message_id", sa.Text(), nullable=False),
+        sa.Column("text", sa.Text(), nullable=True),
+        sa.Column("media_id", sa.Uuid(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.CheckConstraint(
+            "text IS NOT NULL OR media_id IS NOT NULL", name=op.f("ck_message_has_content")
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_message_media_id")),
+        sa.ForeignKeyConstraint(
+            ["thread_id"], ["chat_thread.id"], name=op.f("fk_message_thread_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_message")),
+        sa.UniqueConstraint(
+            "thread_id",
+            "sender_role",
+            "client_message_id",
+            name=op.f("uq_message_thread_id_sender_role_client_message_id"),
+        ),
+        sa.UniqueConstraint("thread_id", "sequence", name=op.f("uq_message_thread_id_sequence")),
+    )
+    op.create_index(
+        op.f("ix_message_media_id"),
+        "message",
+        ["media_id"],
+        unique=False,
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
     op.create_table(
         "staff",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -651,6 +733,12 @@ def downgrade() -> None:
     op.drop_table("booking")
     op.drop_index(op.f("ix_staff_photo_id"), table_name="staff")
     op.drop_table("staff")
+    op.drop_index(
+        op.f("ix_message_media_id"),
+        table_name="message",
+        postgresql_where=sa.text("media_id IS NOT NULL"),
+    )
+    op.drop_table("message")
     op.drop_index(op.f("ix_sign_in_user_id"), table_name="sign_in")
     op.drop_table("sign_in")
     op.drop_index(op.f("ix_progress_report_clinic_id_created_at"), table_name="progress_report")
@@ -660,6 +748,11 @@ def downgrade() -> None:
     op.drop_table("outbox_mail")
     op.drop_table("menu")
     op.drop_index(op.f("ix_media_user_id"), table_name="media")
+    op.drop_index(
+        op.f("ix_media_unattached_since"),
+        table_name="media",
+        postgresql_where=sa.text("unattached_since IS NOT NULL"),
+    )
     op.drop_index(op.f("ix_media_clinic_id"), table_name="media")
     op.drop_table("media")
     op.drop_table("mailed_code")
@@ -669,6 +762,13 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_coupon_user_id"), table_name="coupon")
     op.drop_table("coupon")
     op.drop_table("clinic_event")
+    op.drop_index(
+        op.f("ix_chat_thread_unread_mail_due_at"),
+        table_name="chat_thread",
+        postgresql_where=sa.text("unread_mail_due_at IS NOT NULL"),
+    )
+    op.drop_index(op.f("ix_chat_thread_clinic_id_last_message_at_id"), table_name="chat_thread")
+    op.drop_table("chat_thread")
     op.drop_index(
         "uq_user_account_email", table_name="user_account", postgresql_where=sa.text("is_active")
     )

@@ -12,6 +12,36 @@ down_revision = "0001"
 
 def upgrade() -> None:
     op.create_table(
+        "article",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column(
+            "language",
+            sa.Enum("ja", "en", name="locale", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column(
+            "category",
+            sa.Enum("relief", "prevention", name="articlecategory", native_enum=False, length=32),
+            nullable=False,
+        ),
+        sa.Column("supervisor", sa.Text(), nullable=True),
+        sa.Column("minutes", sa.Integer(), nullable=True),
+        sa.Column("body_markdown", sa.Text(), nullable=False),
+        sa.Column("step_count", sa.Integer(), nullable=False),
+        sa.Column("cover_source", sa.Text(), nullable=True),
+        sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_article")),
+        sa.UniqueConstraint("slug", "language", name=op.f("uq_article_slug_language")),
+    )
+    op.create_index(
+        op.f("ix_article_language_published_at_id"),
+        "article",
+        ["language", "published_at", "id"],
+        unique=False,
+    )
+    op.create_table(
         "attempt_counter",
         sa.Column("key_hash", sa.Text(), nullable=False),
         sa.Column("attempt_count", sa.Integer(), nullable=False),
@@ -381,6 +411,26 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_sign_in_user_id"), "sign_in", ["user_id"], unique=False)
     op.create_table(
+        "article_image",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("article_id", sa.Uuid(), nullable=False),
+        sa.Column("media_id", sa.Uuid(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("content_hash", sa.Text(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["article_id"],
+            ["article.id"],
+            name=op.f("fk_article_image_article_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(["media_id"], ["media.id"], name=op.f("fk_article_image_media_id")),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_article_image")),
+    )
+    op.create_index(
+        op.f("ix_article_image_article_id"), "article_image", ["article_id"], unique=False
+    )
+    op.create_index(op.f("ix_article_image_media_id"), "article_image", ["media_id"], unique=False)
+    op.create_table(
         "message",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("thread_id", sa.Uuid(), nullable=False),
@@ -739,6 +789,9 @@ def downgrade() -> None:
         postgresql_where=sa.text("media_id IS NOT NULL"),
     )
     op.drop_table("message")
+    op.drop_index(op.f("ix_article_image_media_id"), table_name="article_image")
+    op.drop_index(op.f("ix_article_image_article_id"), table_name="article_image")
+    op.drop_table("article_image")
     op.drop_index(op.f("ix_sign_in_user_id"), table_name="sign_in")
     op.drop_table("sign_in")
     op.drop_index(op.f("ix_progress_report_clinic_id_created_at"), table_name="progress_report")
@@ -790,3 +843,5 @@ def downgrade() -> None:
     )
     op.drop_table("clinic")
     op.drop_table("attempt_counter")
+    op.drop_index(op.f("ix_article_language_published_at_id"), table_name="article")
+    op.drop_table("article")

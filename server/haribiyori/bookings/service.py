@@ -170,6 +170,7 @@ async def create_booking(
         menu_id=menu.id,
         menu_name=menu.name,
         price_yen=menu.price_yen,
+        discount_yen=0,
         note=request.note or "",
         status=BookingStatus.CONFIRMED if time.clinic.auto_confirm else BookingStatus.REQUESTED,
         idempotency_key=idempotency_key,

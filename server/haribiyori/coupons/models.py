@@ -2,7 +2,7 @@ from datetime import datetime
 from uuid import UUID
 
 from sqlalchemy import CheckConstraint, ForeignKey, UniqueConstraint
-from sqlalchemy.orm import Mapped, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column, query_expression, relationship
 
 from haribiyori.clinics.models import Clinic, ClinicResource
 
@@ -27,5 +27,7 @@ class Coupon(ClinicResource):
     discount_pct: Mapped[int | None]
     valid_until: Mapped[datetime]
     is_archived: Mapped[bool] = mapped_column(default=False)
+    # Not a column: `publishing.select_issued_coupons` derives it.
+    used_at: Mapped[datetime | None] = query_expression()
 
     clinic: Mapped[Clinic] = relationship(lazy="raise")

@@ -9,16 +9,23 @@ from haribiyori.coupons.errors import CouponUnavailableError
 from haribiyori.coupons.models import Coupon
 
 
-def match_usable_coupon(*, user_id: UUID, used_at: datetime) -> ColumnElement[bool]:
+def match_valid_coupon(used_at: datetime) -> ColumnElement[bool]:
+    return and_(Coupon.valid_until > used_at, ~Coupon.is_archived)
+
+
+def match_usable_coupon(
+    *, user_id: UUID, used_at: datetime, exclude_booking_id: UUID | None = None
+) -> ColumnElement[bool]:
     is_used = exists().where(
         Booking.coupon_id == Coupon.id,
         Booking.user_id == user_id,
         Booking.status != BookingStatus.CANCELLED,
     )
+    if exclude_booking_id:
+        is_used = is_used.where(Booking.id != exclude_booking_id)
     return and_(
         Coupon.user_id.is_(None) | (Coupon.user_id == user_id),
-        Coupon.valid_until > used_at,
-        ~Coupon.is_archived,
+        match_valid_coupon(used_at),
         ~is_used,
     )
 

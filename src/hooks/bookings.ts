@@ -17,7 +17,9 @@ import {
 } from '../api/generated';
 import {cursorOptions, flattenPages, type Page} from '../api/pagination';
 import {useAccount} from '../context/AccountContext';
+import {couponKeys} from './coupons';
 import {useWrite} from './useWrite';
+import {WAITLIST_KEY} from './waitlist';
 
 export const bookingKeys = {
   all: ['bookings'],
@@ -35,6 +37,11 @@ export function useBookings(period: BookingPeriod) {
     ...cursorOptions,
     select: flattenPages,
   });
+}
+
+/** Loads both lists, so that both are stored for offline use whichever is shown. */
+export function useBookingLists() {
+  return {upcoming: useBookings('upcoming'), past: useBookings('past')};
 }
 
 function findListedBooking(
@@ -62,6 +69,13 @@ export function useBooking(bookingId: string) {
   });
 }
 
+/** A booking also uses or returns a coupon, and ends waitlist entries. */
+function invalidateBookingData(queryClient: QueryClient): void {
+  for (const queryKey of [bookingKeys.all, couponKeys.list, WAITLIST_KEY]) {
+    queryClient.invalidateQueries({queryKey});
+  }
+}
+
 type BookingSubmission = {
   body: BookingRequest;
   idempotencyKey: string;
@@ -84,7 +98,7 @@ export function useSubmitBooking() {
         return data;
       } finally {
         // After a lost response the booking exists although the request failed.
-        queryClient.invalidateQueries({queryKey: bookingKeys.all});
+        invalidateBookingData(queryClient);
       }
     },
   );
@@ -97,7 +111,7 @@ export function useCancelBooking(bookingId: string) {
       const {data} = await cancelBooking({client, path: {id: bookingId}});
       queryClient.setQueryData(bookingKeys.detail(bookingId), data);
     } finally {
-      queryClient.invalidateQueries({queryKey: bookingKeys.all});
+      invalidateBookingData(queryClient);
     }
   });
 }

@@ -3,9 +3,9 @@ import {transientQueryOptions} from '../account/queryCache';
 import {listCoupons, listPublicCoupons} from '../api/generated';
 import {fetchAllPages} from '../api/pagination';
 import {useAccount, useUser} from '../context/AccountContext';
+import {isCouponValidAt} from '../utils/coupons';
 
 export const couponKeys = {
-  all: ['coupons'],
   list: ['coupons', 'list'],
   clinic: (scope: object) => ['coupons', 'clinic', scope],
 };
@@ -16,6 +16,9 @@ export function useCoupons() {
   return useQuery({
     queryKey: couponKeys.list,
     queryFn: () => fetchAllPages(query => listCoupons({client, query})),
+    // Offline, the stored list can hold coupons that have expired.
+    select: coupons =>
+      coupons.filter(coupon => isCouponValidAt(coupon, Date.now())),
     enabled: useUser() !== null,
   });
 }

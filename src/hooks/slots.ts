@@ -3,6 +3,8 @@ import {transientQueryOptions} from '../account/queryCache';
 import {listOpenSlots, type ListOpenSlotsData} from '../api/generated';
 import {useAccount} from '../context/AccountContext';
 
+export const SLOTS_KEY = ['slots'];
+
 const REFETCH_INTERVAL_MS = 60_000;
 
 export function useOpenSlots(
@@ -11,7 +13,7 @@ export function useOpenSlots(
 ) {
   const {client} = useAccount();
   return useQuery({
-    queryKey: ['slots', clinicId, query],
+    queryKey: [...SLOTS_KEY, clinicId, query],
     queryFn: async () =>
       (await listOpenSlots({client, path: {id: clinicId}, query})).data,
     ...transientQueryOptions,

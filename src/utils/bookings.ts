@@ -13,6 +13,27 @@ export function canModifyBooking(booking: BookingRead, now: number): boolean {
   return isActiveBooking(booking) && now < Date.parse(booking.start);
 }
 
+/** Opens the picker with the clinic, menu and practitioner choice of `booking`. */
+export function buildPickerParams(booking: BookingRead) {
+  const {clinicId, menuId, staff, staffPreference} = booking;
+  return {
+    clinicId,
+    menuId,
+    staffId: staffPreference === 'named' ? staff?.id : undefined,
+    female: staffPreference === 'female',
+  };
+}
+
+export function getStaffPreference(choice: {
+  staff?: StaffSummary | null;
+  female: boolean;
+}): StaffPreference {
+  if (choice.staff) {
+    return 'named';
+  }
+  return choice.female ? 'female' : 'any';
+}
+
 /** Names the practitioner only when the patient chose one: the clinic may reassign the others. */
 export function formatPractitioner(choice: {
   staff?: StaffSummary | null;

@@ -19,10 +19,16 @@ export const en = {
     emptyRange: 'No open times in the next 14 days',
     emptyMessage: 'Try another day, practitioner or menu.',
     showDay: 'Show {{date}}',
+    menuGone:
+      'Your previous menu is no longer offered. Please check the menu below.',
+    staffGone:
+      'Your previous practitioner can no longer be booked. Please choose another.',
   },
   confirm: {
     title: 'Confirm booking',
     changeTitle: 'Confirm change',
+    menuPrice: 'Menu price',
+    discount: 'Coupon',
     total: 'Pay at the clinic',
     note: 'Note to the clinic (optional)',
     notePlaceholder: 'Symptoms, requests or questions',
@@ -34,12 +40,18 @@ export const en = {
     book: 'Book this time',
     request: 'Request this time',
     change: 'Change to this time',
+    checkPrice: 'Nothing is booked yet. Check the new total.',
     chooseAnother: 'Choose another. Your note is kept.',
   },
   result: {
     confirmed: "You're booked",
     requested: 'Request sent',
     requestedMessage: 'We will tell you when the clinic answers.',
+    questionnaireTitle: 'Fill in questionnaire now?',
+    questionnaireMessage:
+      'About 3 minutes. It saves you time at the reception desk.',
+    fillIn: 'Fill in now',
+    later: 'Later',
     done: 'View my bookings',
   },
 };
@@ -63,10 +75,16 @@ export const ja: Japanese<typeof en> = {
     emptyRange: '14日先まで空きがありません',
     emptyMessage: '日付・担当・メニューを変えてお試しください。',
     showDay: '{{date}}の空きを見る',
+    menuGone:
+      '前回のメニューは受付を終了しました。下記のメニューをご確認ください。',
+    staffGone:
+      '前回の担当スタッフは現在ご指名いただけません。担当をお選び直しください。',
   },
   confirm: {
     title: '予約内容の確認',
     changeTitle: '変更内容の確認',
+    menuPrice: 'メニュー料金',
+    discount: 'クーポン割引',
     total: '当日のお支払い',
     note: '鍼灸院へのメモ（任意）',
     notePlaceholder: '気になる症状やご要望など',
@@ -79,12 +97,17 @@ export const ja: Japanese<typeof en> = {
     book: 'この内容で予約する',
     request: '予約をリクエストする',
     change: 'この内容に変更する',
+    checkPrice: 'ご予約は未完了です。お支払い額をご確認ください。',
     chooseAnother: '選び直してください。メモは保存されています。',
   },
   result: {
     confirmed: 'ご予約が確定しました',
     requested: 'リクエストを送信しました',
     requestedMessage: '鍼灸院から返答があり次第お知らせします。',
+    questionnaireTitle: '問診票を記入しますか？',
+    questionnaireMessage: '3分ほどで終わり、当日の受付がスムーズになります。',
+    fillIn: '今すぐ記入する',
+    later: 'あとで',
     done: '予約一覧を見る',
   },
 };

@@ -5,6 +5,10 @@ export const en = {
   past: 'Past',
   later: 'Later',
   map: 'Map',
+  bookAgain: 'Book again',
+  questionnaireNotSent: 'Questionnaire not sent yet',
+  addToCalendar: 'Add to calendar',
+  calendarFailed: 'No calendar app could be opened',
   empty: {
     upcoming: {
       title: 'No upcoming bookings',
@@ -41,12 +45,18 @@ export const en = {
     awaitingClinic: 'Waiting for the clinic to confirm.',
     price: '{{price}} at the clinic',
     note: 'Your note',
+    questionnaire: 'Questionnaire',
+    notSent: 'Not sent yet',
+    sentOn: 'Sent on {{date}}',
+    chat: 'Chat with the clinic',
     change: 'Change',
     cancel: 'Cancel',
   },
   cancel: {
     title: 'Cancel this booking?',
     message: '{{dateTime}} will be open to other patients.',
+    messageWithCoupon:
+      '{{dateTime}} will be open to other patients. You get your coupon back.',
     confirm: 'Cancel booking',
     keep: 'Keep booking',
     done: 'Booking cancelled',
@@ -58,6 +68,10 @@ export const ja: Japanese<typeof en> = {
   past: '履歴',
   later: '明後日以降',
   map: '地図',
+  bookAgain: 'もう一度予約する',
+  questionnaireNotSent: '問診票が未送信です',
+  addToCalendar: 'カレンダーに追加',
+  calendarFailed: 'カレンダーアプリを開けませんでした',
   empty: {
     upcoming: {
       title: '今後のご予約はありません',
@@ -95,12 +109,18 @@ export const ja: Japanese<typeof en> = {
     awaitingClinic: '鍼灸院の承認をお待ちください。',
     price: '当日のお支払い {{price}}',
     note: '鍼灸院へのメモ',
+    questionnaire: '問診票',
+    notSent: '未送信',
+    sentOn: '{{date}}に送信済み',
+    chat: 'チャットで連絡する',
     change: '予約を変更',
     cancel: 'キャンセル',
   },
   cancel: {
     title: '予約をキャンセルしますか？',
     message: '{{dateTime}}の枠は、ほかの方が予約できるようになります。',
+    messageWithCoupon:
+      '{{dateTime}}の枠は、ほかの方が予約できるようになります。クーポンはお手元に戻ります。',
     confirm: '予約をキャンセルする',
     keep: '予約を残す',
     done: 'ご予約をキャンセルしました',

@@ -30,6 +30,7 @@ export const en = {
   practitioners: 'Practitioners',
   menu: 'Menu',
   noMenus: 'This clinic takes no bookings in the app yet.',
+  ask: 'Ask a question',
   book: 'Book',
   staff: {
     title: 'Practitioner',
@@ -77,6 +78,7 @@ export const ja: Japanese<typeof en> = {
   practitioners: 'スタッフ',
   menu: 'メニュー',
   noMenus: 'この鍼灸院は、アプリからのご予約をまだ受け付けていません。',
+  ask: '相談する',
   book: '予約する',
   staff: {
     title: 'スタッフ紹介',

@@ -1,5 +1,47 @@
 import type {Japanese} from '../Japanese';
 
-export const en = {};
+export const en = {
+  title: 'Coupons',
+  emptyTitle: 'No coupons right now',
+  emptyMessage: 'Coupons from the clinics that you visit appear here.',
+  percent: '{{percent}}%',
+  off: 'OFF',
+  discountOff: '{{discount}} off',
+  until: 'Until {{date}}',
+  daysLeft_one: '{{count}} day left',
+  daysLeft_other: '{{count}} days left',
+  endsToday: 'Ends today',
+  chosen: '{{title}}: for visits until {{date}}',
+  use: 'Use a coupon',
+  available: '{{count}} available for this time',
+  none: 'No coupon',
+  change: 'Change coupon',
+  applied: 'Coupon applied',
+  carriedOver: 'Coupon carried over',
+  notValid: 'The coupon that you chose cannot be used for this time.',
+  notCarriedOver:
+    'Your coupon is not valid for the new time and does not carry over.',
+  loadFailed: 'Coupons could not be loaded. Tap to try again.',
+};
 
-export const ja: Japanese<typeof en> = {};
+export const ja: Japanese<typeof en> = {
+  title: 'クーポン',
+  emptyTitle: 'ご利用可能なクーポンはありません',
+  emptyMessage: '通院先の鍼灸院のクーポンが、こちらに表示されます。',
+  percent: '{{percent}}%',
+  off: 'OFF',
+  discountOff: '{{discount}}引き',
+  until: '{{date}}まで',
+  daysLeft_other: 'あと{{count}}日',
+  endsToday: '本日まで',
+  chosen: '「{{title}}」は{{date}}までのご来院に使えます',
+  use: 'クーポンを使う',
+  available: '{{count}}枚ご利用いただけます',
+  none: 'クーポンを使わない',
+  change: 'クーポンを変更',
+  applied: 'クーポン適用中',
+  carriedOver: 'クーポンを引き継ぎます',
+  notValid: 'お選びのクーポンは、この日時にはご利用いただけません。',
+  notCarriedOver: '変更後の日時は対象外のため、クーポンは引き継がれません。',
+  loadFailed: 'クーポンを読み込めませんでした。タップして再試行できます。',
+};

@@ -5,24 +5,25 @@ import {useTranslation} from 'react-i18next';
 import {v4 as createUuid} from 'uuid';
 import {getErrorCode} from '../../api/errors';
 import type {BookingRead} from '../../api/generated';
-import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {IconLabel} from '../../components/IconLabel';
-import {Row} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {TextField} from '../../components/TextField';
 import {useSubmitBooking} from '../../hooks/bookings';
+import {useClinic} from '../../hooks/clinics';
 import {useDraft} from '../../hooks/useDraft';
 import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../navigation/routes';
+import {computeDiscountYen} from '../../utils/coupons';
 import {getErrorMessage} from '../../utils/errorMessages';
-import {formatDateTime, formatYen} from '../../utils/format';
+import {formatDateTime} from '../../utils/format';
 import {showToast} from '../../utils/toasts';
 import {validateLength} from '../../utils/validation';
 import {ChoiceSummary} from './ChoiceSummary';
+import {PriceCard} from './PriceCard';
+import {useCouponChoice} from './useCouponChoice';
 
 const MAX_NOTE_LENGTH = 500;
 
@@ -49,9 +50,18 @@ export function BookingConfirmScreen({
   navigation,
   route,
 }: ScreenProps<'BookingConfirm'>) {
-  const {clinic, menu, slot, staffPreference, replacedBooking} = route.params;
+  const {clinic, slot, staffPreference, replacedBooking} = route.params;
   const {t} = useTranslation();
   const submitBooking = useSubmitBooking();
+  const clinicQuery = useClinic(clinic.id);
+  // The clinic may have changed the price since the picker showed it.
+  const menu =
+    clinicQuery.data?.menus.find(({id}) => id === route.params.menu.id) ??
+    route.params.menu;
+  const couponChoice = useCouponChoice(route.params);
+  const {coupon} = couponChoice;
+  const totalYen =
+    menu.priceYen - (coupon ? computeDiscountYen(coupon, menu.priceYen) : 0);
   // One key for every attempt on this screen: a retry after a lost response cannot book twice.
   const [idempotencyKey] = useState(() => createUuid());
   const {draft, saveDraft, deleteDraft} = useDraft<string>(
@@ -70,6 +80,7 @@ export function BookingConfirmScreen({
 
   function showResult(booking: BookingRead) {
     deleteDraft();
+    couponChoice.deleteDraft();
     navigation.popTo('Home', {screen: 'Bookings'});
     navigation.navigate('BookingResult', {booking});
   }
@@ -86,6 +97,16 @@ export function BookingConfirmScreen({
         });
         navigation.goBack();
         return true;
+      case 'price_changed':
+      case 'coupon_unavailable':
+        showToast({
+          type: 'warning',
+          title: getErrorMessage(error),
+          message: t('booking.confirm.checkPrice'),
+        });
+        clinicQuery.refetch();
+        couponChoice.query.refetch();
+        return true;
       case 'idempotency_key_reused':
         showToast({type: 'warning', title: getErrorMessage(error)});
         navigation.popTo('Home', {screen: 'Bookings'});
@@ -101,6 +122,8 @@ export function BookingConfirmScreen({
         slotId: slot.id,
         expectedStart: slot.start,
         menuId: menu.id,
+        couponId: coupon?.id ?? null,
+        expectedTotalYen: totalYen,
         staffPreference,
         note: form.values.note,
       };
@@ -125,6 +148,7 @@ export function BookingConfirmScreen({
         <Button
           requiresConnection
           label={replacedBooking ? t('booking.confirm.change') : createLabel}
+          disabled={couponChoice.isSelectionLoading}
           isPending={submitBooking.isPending}
           onPress={submitForm}
         />
@@ -136,13 +160,12 @@ export function BookingConfirmScreen({
             autoConfirm={clinic.autoConfirm}
           />
         )}
-        <ChoiceSummary choice={route.params} />
-        <Card>
-          <Row accessible justify="space-between">
-            <AppText bold>{t('booking.confirm.total')}</AppText>
-            <AppText variant="heading">{formatYen(menu.priceYen)}</AppText>
-          </Row>
-        </Card>
+        <ChoiceSummary choice={{...route.params, menu}} />
+        <PriceCard
+          priceYen={menu.priceYen}
+          totalYen={totalYen}
+          couponChoice={couponChoice}
+        />
         <TextField
           {...noteField}
           multiline

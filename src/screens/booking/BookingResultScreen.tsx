@@ -11,8 +11,10 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import type {ScreenProps} from '../../navigation/routes';
+import {useNotificationPrompt} from '../../reminders/useNotificationPrompt';
 import {formatPractitioner} from '../../utils/bookings';
 import {formatDateTime, joinDetails} from '../../utils/format';
+import {QuestionnairePrompt} from './QuestionnairePrompt';
 
 export function BookingResultScreen({
   navigation,
@@ -22,6 +24,7 @@ export function BookingResultScreen({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isConfirmed = booking.status === 'confirmed';
+  useNotificationPrompt();
 
   return (
     <Screen header={<View style={{height: insets.top}} />}>
@@ -53,10 +56,19 @@ export function BookingResultScreen({
               message={t('booking.result.requestedMessage')}
             />
           )}
-          <Button
-            label={t('booking.result.done')}
-            onPress={navigation.goBack}
-          />
+          {booking.questionnaireSentAt ? (
+            <Button
+              label={t('booking.result.done')}
+              onPress={navigation.goBack}
+            />
+          ) : (
+            <QuestionnairePrompt
+              onAccept={() =>
+                navigation.replace('Questionnaire', {bookingId: booking.id})
+              }
+              onDismiss={navigation.goBack}
+            />
+          )}
         </Column>
       </ScrollContent>
     </Screen>

@@ -1,14 +1,12 @@
 import Globe from 'lucide-react-native/icons/globe';
-import {useMemo} from 'react';
+import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {
   ClinicRead,
   ListOpenSlotsData,
   OpenSlot,
 } from '../../api/generated';
-import BookingsIllustration from '../../assets/illustrations/bookings.svg';
 import {AppText} from '../../components/AppText';
-import {EmptyState} from '../../components/EmptyState';
 import {IconLabel} from '../../components/IconLabel';
 import {Column, Row} from '../../components/Layout';
 import {QueryFallback} from '../../components/QueryFallback';
@@ -16,9 +14,10 @@ import {Skeleton} from '../../components/Skeleton';
 import {useOpenSlots} from '../../hooks/slots';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import type {LocalDate} from '../../utils/dates';
-import {findZoneName, formatDate, formatDatePart} from '../../utils/format';
+import {findZoneName, formatDatePart} from '../../utils/format';
 import {DayStrip} from './DayStrip';
 import {DayTimes} from './DayTimes';
+import {NoOpenTimes} from './NoOpenTimes';
 import {buildPickerDays, findOpenDay} from './pickerDays';
 
 type Props = {
@@ -27,6 +26,7 @@ type Props = {
   preferredDate: LocalDate | undefined;
   onSelectDate(date: LocalDate): void;
   onSelectSlot(slot: OpenSlot): void;
+  renderWaitlistOffer(date: LocalDate): ReactNode;
 };
 
 export function OpenTimes({
@@ -35,6 +35,7 @@ export function OpenTimes({
   preferredDate,
   onSelectDate,
   onSelectSlot,
+  renderWaitlistOffer,
 }: Props) {
   const {t} = useTranslation();
   const query = useOpenSlots(clinic.id, filters);
@@ -53,7 +54,7 @@ export function OpenTimes({
   }
 
   const zoneName = findZoneName(day.date, clinic.timeZone);
-  const nextOpenDay = findOpenDay(days, day.date);
+  const hasSlots = day.slots.length > 0;
   return (
     <>
       <Column gap={8}>
@@ -67,27 +68,15 @@ export function OpenTimes({
           {t('booking.picker.zoneNotice', {zone: zoneName})}
         </IconLabel>
       )}
-      {day.slots.length > 0 ? (
+      {hasSlots ? (
         <DayTimes slots={day.slots} onSelect={onSelectSlot} />
       ) : (
-        <EmptyState
-          illustration={BookingsIllustration}
-          title={t(
-            nextOpenDay
-              ? 'booking.picker.emptyDay'
-              : 'booking.picker.emptyRange',
-          )}
-          message={t('booking.picker.emptyMessage')}
-          action={
-            nextOpenDay && {
-              label: t('booking.picker.showDay', {
-                date: formatDate(nextOpenDay.date),
-              }),
-              onPress: () => onSelectDate(nextOpenDay.date),
-            }
-          }
+        <NoOpenTimes
+          nextOpenDate={findOpenDay(days, day.date)?.date}
+          onSelectDate={onSelectDate}
         />
       )}
+      {(hasSlots || !day.isClosed) && renderWaitlistOffer(day.date)}
     </>
   );
 }

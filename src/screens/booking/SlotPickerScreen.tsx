@@ -1,3 +1,4 @@
+import Ticket from 'lucide-react-native/icons/ticket';
 import {useTranslation} from 'react-i18next';
 import type {OpenSlot} from '../../api/generated';
 import {FallbackScreen} from '../../components/FallbackScreen';
@@ -5,18 +6,47 @@ import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useClinic} from '../../hooks/clinics';
+import {useClinicCoupons} from '../../hooks/coupons';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import type {ScreenProps} from '../../navigation/routes';
 import {useRequireSignIn} from '../../navigation/useRequireSignIn';
+import {getStaffPreference} from '../../utils/bookings';
+import {getLastValidDate} from '../../utils/coupons';
+import {formatDate} from '../../utils/format';
 import {MenuSelector} from './MenuSelector';
 import {OpenTimes, OpenTimesSkeleton} from './OpenTimes';
 import {PractitionerSelector} from './PractitionerSelector';
+import {WaitlistOffer} from './WaitlistOffer';
+
+function ChosenCouponNotice({
+  clinicId,
+  couponId,
+}: {
+  clinicId: string;
+  couponId: string;
+}) {
+  const {t} = useTranslation();
+  const coupon = useClinicCoupons(clinicId).data?.find(
+    ({id}) => id === couponId,
+  );
+  if (!coupon) {
+    return null;
+  }
+  const date = formatDate(getLastValidDate(coupon));
+  return (
+    <Notice
+      icon={Ticket}
+      message={t('coupons.chosen', {title: coupon.title, date})}
+    />
+  );
+}
 
 export function SlotPickerScreen({
   navigation,
   route,
 }: ScreenProps<'SlotPicker'>) {
-  const {clinicId, menuId, staffId, date, replacedBooking} = route.params;
+  const {clinicId, menuId, staffId, date, couponId, replacedBooking} =
+    route.params;
   const {t} = useTranslation();
   const requireSignIn = useRequireSignIn();
   const query = useClinic(clinicId);
@@ -48,16 +78,14 @@ export function SlotPickerScreen({
 
   const staff = clinic.staff.find(({id}) => id === staffId);
   const female = !staff && Boolean(route.params.female);
-  const unnamedPreference = female ? 'female' : 'any';
-  const staffPreference = staff ? 'named' : unnamedPreference;
+  const staffPreference = getStaffPreference({staff, female});
+  const visitChoice = {clinic, menu, staff, staffPreference};
   const selectSlot = (slot: OpenSlot) =>
     requireSignIn(() =>
       navigation.navigate('BookingConfirm', {
-        clinic,
-        menu,
+        ...visitChoice,
         slot,
-        staff,
-        staffPreference,
+        couponId,
         replacedBooking,
       }),
     );
@@ -65,6 +93,15 @@ export function SlotPickerScreen({
   return (
     <Screen title={title}>
       <ScrollContent>
+        {menuId && menuId !== menu.id && (
+          <Notice tone="warning" message={t('booking.picker.menuGone')} />
+        )}
+        {staffId && !staff && (
+          <Notice tone="warning" message={t('booking.picker.staffGone')} />
+        )}
+        {couponId && (
+          <ChosenCouponNotice clinicId={clinicId} couponId={couponId} />
+        )}
         <MenuSelector
           menus={clinic.menus}
           menu={menu}
@@ -90,6 +127,12 @@ export function SlotPickerScreen({
             navigation.setParams({date: selectedDate})
           }
           onSelectSlot={selectSlot}
+          // An opening leads to a new booking, which during a change would be a second one.
+          renderWaitlistOffer={shownDate =>
+            !replacedBooking && (
+              <WaitlistOffer choice={visitChoice} date={shownDate} />
+            )
+          }
         />
       </ScrollContent>
     </Screen>

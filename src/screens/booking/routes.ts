@@ -13,17 +13,22 @@ export type SlotPickerParams = {
   staffId?: string;
   female?: boolean;
   date?: string;
+  couponId?: string;
   /** The booking that the new time replaces. */
   replacedBooking?: BookingRead;
 };
 
-/** What the patient chose, exactly as it was shown. */
-export type BookingChoice = {
+export type VisitChoice = {
   clinic: ClinicRead;
   menu: MenuRead;
-  slot: OpenSlot;
   staff?: StaffRead;
   staffPreference: StaffPreference;
+};
+
+/** What the patient chose, exactly as it was shown. */
+export type BookingChoice = VisitChoice & {
+  slot: OpenSlot;
+  couponId?: string;
   replacedBooking?: BookingRead;
 };
 

@@ -6,6 +6,7 @@ import {Button} from '../../components/Button';
 import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {Row} from '../../components/Layout';
 import {useCancelBooking} from '../../hooks/bookings';
+import {buildPickerParams} from '../../utils/bookings';
 import {getWallClock} from '../../utils/dates';
 import {formatDateTime} from '../../utils/format';
 import {showToast} from '../../utils/toasts';
@@ -18,11 +19,7 @@ export function BookingActions({booking}: {booking: BookingRead}) {
 
   function openSlotPicker() {
     navigation.navigate('SlotPicker', {
-      clinicId: booking.clinicId,
-      menuId: booking.menuId,
-      staffId:
-        booking.staffPreference === 'named' ? booking.staff?.id : undefined,
-      female: booking.staffPreference === 'female',
+      ...buildPickerParams(booking),
       date: getWallClock(booking.start, booking.clinic.timeZone).date,
       replacedBooking: booking,
     });
@@ -56,9 +53,14 @@ export function BookingActions({booking}: {booking: BookingRead}) {
       <ConfirmSheet
         visible={isSheetOpen}
         title={t('bookings.cancel.title')}
-        message={t('bookings.cancel.message', {
-          dateTime: formatDateTime(booking.start, booking.clinic.timeZone),
-        })}
+        message={t(
+          booking.couponId
+            ? 'bookings.cancel.messageWithCoupon'
+            : 'bookings.cancel.message',
+          {
+            dateTime: formatDateTime(booking.start, booking.clinic.timeZone),
+          },
+        )}
         confirmLabel={t('bookings.cancel.confirm')}
         dismissLabel={t('bookings.cancel.keep')}
         isPending={cancelBooking.isPending}

@@ -1,22 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
-import MapPin from 'lucide-react-native/icons/map-pin';
-import {useTranslation} from 'react-i18next';
+import type {ReactNode} from 'react';
 import type {BookingRead} from '../../api/generated';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
-import {openMap} from '../../utils/maps';
 import {BookingSummary} from './BookingSummary';
 
-export function BookingCard({
-  booking,
-  isNextVisit,
-}: {
-  booking: BookingRead;
-  isNextVisit: boolean;
-}) {
-  const {t} = useTranslation();
+type Props = {booking: BookingRead; children: ReactNode};
+
+export function BookingCard({booking, children}: Props) {
   const navigation = useNavigation();
   return (
     <Card>
@@ -27,18 +18,7 @@ export function BookingCard({
         }>
         <BookingSummary booking={booking} />
       </Touchable>
-      {isNextVisit && (
-        <Row align="stretch">
-          <Button
-            fill
-            compact
-            variant="secondary"
-            icon={MapPin}
-            label={t('bookings.map')}
-            onPress={() => openMap(booking.clinic)}
-          />
-        </Row>
-      )}
+      {children}
     </Card>
   );
 }

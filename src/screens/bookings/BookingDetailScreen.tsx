@@ -1,7 +1,7 @@
+import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import JapaneseYen from 'lucide-react-native/icons/japanese-yen';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import StickyNote from 'lucide-react-native/icons/sticky-note';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
 import {Card, ListCard} from '../../components/Card';
@@ -15,10 +15,11 @@ import {useBooking} from '../../hooks/bookings';
 import {useNow} from '../../hooks/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {canModifyBooking} from '../../utils/bookings';
-import {formatYen} from '../../utils/format';
 import {openMap} from '../../utils/maps';
+import {BookAgainButton} from './BookAgainButton';
 import {BookingActions} from './BookingActions';
 import {BookingSummary} from './BookingSummary';
+import {VisitDetails} from './VisitDetails';
 
 export function BookingDetailScreen({
   navigation,
@@ -41,11 +42,16 @@ export function BookingDetailScreen({
   }
 
   const {clinic} = booking;
+  const isModifiable = canModifyBooking(booking, now);
   return (
     <Screen
       title={title}
       footer={
-        canModifyBooking(booking, now) && <BookingActions booking={booking} />
+        isModifiable ? (
+          <BookingActions booking={booking} />
+        ) : (
+          <BookAgainButton booking={booking} />
+        )
       }>
       <ScrollContent>
         <Card>
@@ -64,6 +70,7 @@ export function BookingDetailScreen({
             message={t(`bookings.cancelReasons.${booking.cancelReason}`)}
           />
         )}
+        <VisitDetails booking={booking} canSendQuestionnaire={isModifiable} />
         <ListCard>
           <ListRow
             leading={<Avatar subject={clinic} shape="square" />}
@@ -77,24 +84,16 @@ export function BookingDetailScreen({
             icon={MapPin}
             title={t('clinic.openInMap')}
             subtitle={clinic.address}
+            actionIcon={ExternalLink}
             onPress={() => openMap(clinic)}
           />
-          {booking.status !== 'cancelled' && (
-            <ListRow
-              icon={JapaneseYen}
-              title={t('bookings.detail.price', {
-                price: formatYen(booking.totalYen),
-              })}
-              subtitle={booking.couponTitle}
-            />
-          )}
-          {booking.note !== '' && (
-            <ListRow
-              icon={StickyNote}
-              title={t('bookings.detail.note')}
-              subtitle={booking.note}
-            />
-          )}
+          <ListRow
+            icon={MessageCircle}
+            title={t('bookings.detail.chat')}
+            onPress={() =>
+              navigation.navigate('ChatThread', {clinicId: clinic.id})
+            }
+          />
         </ListCard>
       </ScrollContent>
     </Screen>

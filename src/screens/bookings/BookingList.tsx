@@ -1,33 +1,39 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {BookingPeriod, BookingRead} from '../../api/generated';
 import BookingsIllustration from '../../assets/illustrations/bookings.svg';
 import {AppText} from '../../components/AppText';
-import {EmptyState} from '../../components/EmptyState';
+import {FindClinicPrompt} from '../../components/FindClinicPrompt';
 import {Column} from '../../components/Layout';
 import {QueryList} from '../../components/QueryList';
 import {CardListSkeleton} from '../../components/Skeleton';
-import {useBookings} from '../../hooks/bookings';
+import {useBookingLists} from '../../hooks/bookings';
 import {useNow} from '../../hooks/useNow';
+import {InAppReminders} from '../../reminders/InAppReminders';
+import {CARD_GAP} from '../../theme/tokens';
 import {getWallClock} from '../../utils/dates';
 import {findRelativeDayName, formatDatePart} from '../../utils/format';
+import {BookAgainButton} from './BookAgainButton';
 import {BookingCard} from './BookingCard';
+import {NextVisitActions} from './NextVisitActions';
+import {WaitlistSection} from './WaitlistSection';
 
 export function BookingList({period}: {period: BookingPeriod}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const now = useNow();
-  const query = useBookings(period);
+  const query = useBookingLists()[period];
+  const isPast = period === 'past';
+  // Offline, the stored upcoming list can start with visits that have ended.
+  const nextVisit = isPast
+    ? undefined
+    : query.data?.find(({end}) => Date.parse(end) > now);
 
   function getSectionTitle({start, clinic}: BookingRead): string {
     const {date} = getWallClock(start, clinic.timeZone);
-    if (period === 'past') {
+    const today = getWallClock(now, clinic.timeZone).date;
+    if (isPast || date < today) {
       return formatDatePart(date, 'monthWithYear');
     }
-    return (
-      findRelativeDayName(date, getWallClock(now, clinic.timeZone).date) ??
-      t('bookings.later')
-    );
+    return findRelativeDayName(date, today) ?? t('bookings.later');
   }
 
   function renderBooking(booking: BookingRead, index: number) {
@@ -42,10 +48,12 @@ export function BookingList({period}: {period: BookingPeriod}) {
             {title}
           </AppText>
         )}
-        <BookingCard
-          booking={booking}
-          isNextVisit={period === 'upcoming' && index === 0}
-        />
+        <BookingCard booking={booking}>
+          {booking === nextVisit && <NextVisitActions booking={booking} />}
+          {isPast && booking.cancelReason !== 'changed' && (
+            <BookAgainButton compact booking={booking} />
+          )}
+        </BookingCard>
       </Column>
     );
   }
@@ -53,17 +61,21 @@ export function BookingList({period}: {period: BookingPeriod}) {
   return (
     <QueryList
       query={query}
+      header={
+        isPast ? undefined : (
+          <Column gap={CARD_GAP}>
+            <InAppReminders />
+            <WaitlistSection />
+          </Column>
+        )
+      }
       renderItem={renderBooking}
       skeleton={<CardListSkeleton />}
       empty={
-        <EmptyState
+        <FindClinicPrompt
           illustration={BookingsIllustration}
           title={t(`bookings.empty.${period}.title`)}
           message={t(`bookings.empty.${period}.message`)}
-          action={{
-            label: t('common.findClinic'),
-            onPress: () => navigation.navigate('Home', {screen: 'Search'}),
-          }}
         />
       }
     />

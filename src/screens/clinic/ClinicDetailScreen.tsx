@@ -1,5 +1,6 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
@@ -7,17 +8,19 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {FallbackScreen} from '../../components/FallbackScreen';
-import {Column} from '../../components/Layout';
+import {Column, Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {CardListSkeleton, Skeleton} from '../../components/Skeleton';
 import {useClinic} from '../../hooks/clinics';
 import type {ScreenProps} from '../../navigation/routes';
+import {useRequireSignIn} from '../../navigation/useRequireSignIn';
 import {CARD_GAP, radius, SCREEN_MARGIN, type Theme} from '../../theme/tokens';
 import {useStyles} from '../../theme/useTheme';
 import {formatMenuDetails} from '../../utils/format';
 import {openMap} from '../../utils/maps';
+import {ClinicCoupons} from './ClinicCoupons';
 import {ClinicHeader} from './ClinicHeader';
 import {ClinicOverview} from './ClinicOverview';
 import {OpeningHoursRow} from './OpeningHoursRow';
@@ -34,6 +37,7 @@ export function ClinicDetailScreen({
   const {clinicId, distanceMeters, female, date} = route.params;
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
+  const requireSignIn = useRequireSignIn();
   const [isCollapsed, setIsCollapsed] = useState(false);
   const query = useClinic(clinicId);
   const clinic = query.data;
@@ -49,19 +53,32 @@ export function ClinicDetailScreen({
   }
 
   const hasMenus = clinic.menus.length > 0;
-  const openSlotPicker = (menuId?: string) =>
-    navigation.navigate('SlotPicker', {clinicId, menuId, female, date});
+  const openSlotPicker = (choice?: {menuId?: string; couponId?: string}) =>
+    navigation.navigate('SlotPicker', {clinicId, female, date, ...choice});
+  const openChat = () =>
+    requireSignIn(() => navigation.navigate('ChatThread', {clinicId}));
 
   return (
     <Screen
       header={<ClinicHeader clinic={clinic} isCollapsed={isCollapsed} />}
       footer={
-        <Button
-          requiresConnection
-          disabled={!hasMenus}
-          label={t('clinic.book')}
-          onPress={openSlotPicker}
-        />
+        <Row gap={10} align="stretch">
+          <Button
+            fill
+            requiresConnection
+            variant="secondary"
+            icon={MessageCircle}
+            label={t('clinic.ask')}
+            onPress={openChat}
+          />
+          <Button
+            fill
+            requiresConnection
+            disabled={!hasMenus}
+            label={t('clinic.book')}
+            onPress={openSlotPicker}
+          />
+        </Row>
       }>
       <ScrollView
         scrollEventThrottle={32}
@@ -89,6 +106,10 @@ export function ClinicDetailScreen({
             )}
           </ListCard>
           {clinic.staff.length > 0 && <StaffList staff={clinic.staff} />}
+          <ClinicCoupons
+            clinicId={clinicId}
+            onSelect={couponId => openSlotPicker({couponId})}
+          />
           <AppText role="heading" variant="heading">
             {t('clinic.menu')}
           </AppText>
@@ -99,7 +120,7 @@ export function ClinicDetailScreen({
                   key={menu.id}
                   title={menu.name}
                   subtitle={formatMenuDetails(menu)}
-                  onPress={() => openSlotPicker(menu.id)}
+                  onPress={() => openSlotPicker({menuId: menu.id})}
                 />
               ))}
             </ListCard>

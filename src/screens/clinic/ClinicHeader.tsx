@@ -10,6 +10,7 @@ import {Row} from '../../components/Layout';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {SCREEN_MARGIN} from '../../theme/tokens';
 import {useTheme} from '../../theme/useTheme';
+import {FavoriteButton} from './FavoriteButton';
 
 /** Darkens the top of the photos, so that the light status bar stays readable. */
 function StatusBarGradient() {
@@ -48,7 +49,10 @@ export function ClinicHeader({
   if (isCollapsed) {
     return (
       <View style={styles.overlay}>
-        <ScreenHeader title={clinic.name} />
+        <ScreenHeader
+          title={clinic.name}
+          trailing={<FavoriteButton clinicId={clinic.id} />}
+        />
       </View>
     );
   }
@@ -63,6 +67,7 @@ export function ClinicHeader({
         label={t('common.back')}
         onPress={() => navigation.goBack()}
       />
+      <FavoriteButton isOverPhoto clinicId={clinic.id} />
     </Row>
   );
 }

@@ -251,6 +251,22 @@ def upgrade() -> None:
         sa.PrimaryKeyConstraint("clinic_id", name=op.f("pk_event_counter")),
     )
     op.create_table(
+        "favorite_clinic",
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("clinic_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["clinic_id"], ["clinic.id"], name=op.f("fk_favorite_clinic_clinic_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_favorite_clinic_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("user_id", "clinic_id", name=op.f("pk_favorite_clinic")),
+    )
+    op.create_table(
         "link",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email_hash", sa.Text(), nullable=False),
@@ -672,6 +688,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "waitlist_entry",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("clinic_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("menu_id", sa.Uuid(), nullable=False),
+        sa.Column("staff_id", sa.Uuid(), nullable=True),
+        sa.Column("female", sa.Boolean(), nullable=False),
+        sa.Column("offered_starts", postgresql.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("notified_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("is_acknowledged", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["clinic_id"], ["clinic.id"], name=op.f("fk_waitlist_entry_clinic_id")
+        ),
+        sa.ForeignKeyConstraint(["menu_id"], ["menu.id"], name=op.f("fk_waitlist_entry_menu_id")),
+        sa.ForeignKeyConstraint(
+            ["staff_id"], ["staff.id"], name=op.f("fk_waitlist_entry_staff_id")
+        ),
+        sa.ForeignKeyConstraint(
+            ["user_id"],
+            ["user_account.id"],
+            name=op.f("fk_waitlist_entry_user_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_waitlist_entry")),
+    )
+    op.create_index(op.f("ix_waitlist_entry_date"), "waitlist_entry", ["date"], unique=False)
+    op.create_index(op.f("ix_waitlist_entry_user_id"), "waitlist_entry", ["user_id"], unique=False)
+    op.create_table(
         "booking_slot",
         sa.Column("slot_id", sa.Uuid(), nullable=False),
         sa.Column("booking_id", sa.Uuid(), nullable=False),
@@ -756,6 +802,9 @@ def downgrade() -> None:
     op.drop_table("questionnaire")
     op.drop_index(op.f("ix_booking_slot_booking_id"), table_name="booking_slot")
     op.drop_table("booking_slot")
+    op.drop_index(op.f("ix_waitlist_entry_user_id"), table_name="waitlist_entry")
+    op.drop_index(op.f("ix_waitlist_entry_date"), table_name="waitlist_entry")
+    op.drop_table("waitlist_entry")
     op.drop_index(op.f("ix_treatment_record_user_id_date"), table_name="treatment_record")
     op.drop_index(op.f("ix_treatment_record_clinic_id_date"), table_name="treatment_record")
     op.drop_table("treatment_record")
@@ -811,6 +860,7 @@ def downgrade() -> None:
     op.drop_table("mailed_code")
     op.drop_index(op.f("ix_link_email_hash"), table_name="link")
     op.drop_table("link")
+    op.drop_table("favorite_clinic")
     op.drop_table("event_counter")
     op.drop_index(op.f("ix_coupon_user_id"), table_name="coupon")
     op.drop_table("coupon")

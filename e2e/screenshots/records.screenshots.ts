@@ -1,0 +1,150 @@
+import {DEMO_REPORTS} from '../../dev/clinic/demo/history';
+import {
+  seedTreatmentHistory,
+  uploadPosturePhotos,
+} from '../../dev/clinic/demo/patient';
+import {registerChart, writeRecord} from '../support/treatment';
+import {verifyPatientEmail} from '../support/verification';
+import {failRequests, stallRequests, test} from './fixtures';
+
+const RECORDS_URL = /\/records\?/;
+
+async function openRecords(phone, patient, t) {
+  await phone.launchSignedIn(patient);
+  await phone.openTab(t('common.tabs.Records'));
+}
+
+test('records and progress report', async ({
+  phone,
+  patient,
+  stack,
+  demoClinics: [aoba],
+  t,
+  captureScreen,
+}) => {
+  await seedTreatmentHistory(stack, aoba, patient);
+  await openRecords(phone, patient, t);
+  await captureScreen('records', phone.getText('8 → 1'));
+  await phone.getButton(/4 → 1/).click();
+  await captureScreen(
+    'record-detail',
+    phone.getText(t('records.detail.notes')),
+  );
+  await phone.getButton(t('common.back')).click();
+
+  await phone.getButton(new RegExp(t('progress.statuses.due'))).click();
+  await phone.getButton(t('progress.send')).click();
+  await captureScreen(
+    'progress-invalid',
+    phone.getText(t('progress.painRequired')),
+  );
+  await phone.page.getByRole('slider').click({position: {x: 70, y: 22}});
+  await phone.getControl('checkbox', t('progress.symptoms.stiffness')).click();
+  await phone
+    .getField(t('progress.comment'))
+    .fill(DEMO_REPORTS.at(-1).comment[stack.language]);
+  await captureScreen('progress', phone.getText(t('progress.question')));
+  await phone.getButton(t('progress.send')).click();
+  await captureScreen(
+    'progress-sent',
+    phone.getText(t('progress.alreadySent')),
+  );
+});
+
+test('first record', async ({
+  phone,
+  patient,
+  inbox,
+  demoClinics: [aoba],
+  t,
+  captureScreen,
+}) => {
+  await openRecords(phone, patient, t);
+  await captureScreen(
+    'records-unverified',
+    phone.getText(t('records.empty.title')),
+  );
+  await verifyPatientEmail(patient, inbox);
+  await registerChart(aoba, patient);
+  await openRecords(phone, patient, t);
+  await captureScreen(
+    'records-linked',
+    phone.getText(t('records.empty.linked')),
+  );
+  await phone.getButton(new RegExp(t('progress.statuses.notDue'))).click();
+  await registerChart(aoba, patient, {progressEnabled: false});
+  await captureScreen('progress-off', phone.getText(t('progress.offTitle')));
+  await phone.getButton(t('common.back')).click();
+
+  const [photo] = await uploadPosturePhotos(aoba);
+  const record = {
+    staffExternalId: 'staff-01',
+    painAfter: null,
+    photos: [photo],
+  };
+  await writeRecord(aoba, patient, record);
+  await captureScreen(
+    'records-1-point',
+    phone.getText(t('records.treatments')),
+  );
+  await phone.getButton(new RegExp(aoba.staff[0].name)).click();
+  await captureScreen(
+    'record-partial',
+    phone.getText(t('records.detail.noPhoto')),
+  );
+  await writeRecord(aoba, patient, {...record, sharedAt: null});
+  await captureScreen(
+    'record-unshared',
+    phone.getText(t('records.detail.unsharedTitle')),
+  );
+});
+
+test('200 records at two clinics', async ({
+  phone,
+  patient,
+  inbox,
+  demoClinics: [aoba, , stride],
+  t,
+  captureScreen,
+}) => {
+  await verifyPatientEmail(patient, inbox);
+  await registerChart(aoba, patient, {progressEnabled: false});
+  await registerChart(stride, patient, {progressEnabled: false});
+  for (let index = 0; index < 200; index++) {
+    const painBefore = Math.round(
+      4 + index / 50 + Math.sin(index / 14) + Math.sin(index * 2),
+    );
+    await writeRecord(stride, patient, {
+      daysAgo: 1 + index * 4,
+      staffExternalId: 'staff-06',
+      painBefore,
+      painAfter: Math.max(0, painBefore - 2 - (index % 3)),
+    });
+  }
+  await openRecords(phone, patient, t);
+  await captureScreen(
+    'records-23-visits',
+    phone.getText(t('records.treatments')),
+  );
+  await phone.getButton(t('records.chart.periods.quarter')).click();
+  await phone.getControl('radio', t('records.chart.periods.all')).click();
+  await captureScreen(
+    'records-200-visits',
+    phone.getText(t('records.chart.visitCount', {count: 200})),
+  );
+});
+
+test('records without data', async ({
+  phone,
+  page,
+  patient,
+  t,
+  captureScreen,
+}) => {
+  await stallRequests(page, RECORDS_URL);
+  await openRecords(phone, patient, t);
+  await captureScreen('records-loading', page.getByRole('progressbar'));
+  await failRequests(page, RECORDS_URL);
+  await openRecords(phone, patient, t);
+  await captureScreen('records-error', phone.getText(t('common.loadFailed')));
+});

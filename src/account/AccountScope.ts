@@ -3,6 +3,7 @@ import type {AuthResponse} from '../api/generated';
 import type {Client} from '../api/generated/client';
 import {createAnonymousClient, createAuthorizedClient} from '../api/httpClient';
 import type {DeviceServices} from '../device/DeviceServices';
+import {cancelAllReminders} from '../reminders/reconcileReminders';
 import {showStorageErrorToast} from '../utils/toasts';
 import {AccountFiles} from './AccountFiles';
 import {CredentialStore} from './CredentialStore';
@@ -24,6 +25,9 @@ export class AccountScope {
   readonly credentials: CredentialStore;
   readonly client: Client;
   readonly files: AccountFiles;
+  /** Set while a deletion may have reached the server, which then revokes the tokens. */
+  isDeletionPending = false;
+  private hasEnded = false;
   private readonly cache = new PersistentStore(
     'cache/v1',
     showStorageErrorToast,
@@ -31,13 +35,13 @@ export class AccountScope {
 
   constructor(
     readonly apiUrl: string,
-    device: DeviceServices,
+    private readonly device: DeviceServices,
     private readonly onEnd: (reason: EndReason) => void,
   ) {
     this.credentials = new CredentialStore(
       device.keychain,
       createAnonymousClient(apiUrl),
-      () => this.signOut('expired'),
+      () => this.signOut(this.isDeletionPending ? 'deleted' : 'expired'),
     );
     this.client = createAuthorizedClient(apiUrl, this.credentials);
     this.files = new AccountFiles(device.files, this.credentials);
@@ -58,7 +62,10 @@ export class AccountScope {
   }
 
   signOut(reason: EndReason = 'signedOut'): void {
-    this.onEnd(reason);
+    if (!this.hasEnded) {
+      this.hasEnded = true;
+      this.onEnd(reason);
+    }
   }
 
   /** An expired sign-in keeps the drafts, which the same account finds again. */
@@ -72,6 +79,7 @@ export class AccountScope {
       await this.drafts.eraseStore();
     }
     await this.credentials.deleteCredentials();
+    await cancelAllReminders(this.device.notifications);
   }
 
   /** Stops the queries and frees their memory. The stored cache stays. */

@@ -14,6 +14,7 @@ export function buildUser(overrides = {}) {
     isVerified: true,
     displayName: 'Test Patient',
     birthYear: 1990,
+    canChangeBirthYear: true,
     sex: 'f',
     locale: 'en',
     consentVersion: '2027-01',

@@ -73,5 +73,14 @@ export function useForm<Values extends object>({
     return showErrors(Object.fromEntries(entries));
   }
 
-  return {values, rejectionCount, getFieldProps, validateForm, showServerError};
+  const isEdited = JSON.stringify(values) !== JSON.stringify(initialValues);
+
+  return {
+    values,
+    isEdited,
+    rejectionCount,
+    getFieldProps,
+    validateForm,
+    showServerError,
+  };
 }

@@ -14,6 +14,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Checkbox} from '../../components/Checkbox';
 import {ConsentText} from '../../components/ConsentText';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {Row} from '../../components/Layout';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
@@ -140,6 +141,7 @@ export function SignUpScreen() {
           onPress={() => setIsConsentVisible(false)}
         />
       </Sheet>
+      <DiscardGuard isActive={form.isEdited && !signUp.isPending} />
     </Screen>
   );
 }

@@ -72,6 +72,12 @@ describe('sign-up', () => {
     });
   });
 
+  it('asks before Back discards the input', async () => {
+    await pressButton('Back');
+
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
+
   it('requires consent', async () => {
     await pressButton('Sign up');
 

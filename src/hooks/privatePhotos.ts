@@ -1,4 +1,4 @@
-import {useQuery} from '@tanstack/react-query';
+import {queryOptions, useQuery} from '@tanstack/react-query';
 import type {AccountScope} from '../account/AccountScope';
 import {transientQueryOptions} from '../account/queryCache';
 import {resolveMediaUrl} from '../api/mediaUrl';
@@ -9,7 +9,7 @@ import type {FileStorage} from '../device/DeviceServices';
 export type PrivatePhoto = {
   url: string;
   /** The subdirectory of the account's cache that holds the file. */
-  directory: 'chat' | 'records';
+  directory: 'articles' | 'chat' | 'records';
 };
 
 /** Returns the media id of `url`, followed by its variant for a thumbnail. */
@@ -34,13 +34,21 @@ export async function storePrivatePhoto(
   return storage.findFileUri(path);
 }
 
-export function usePrivatePhoto(photo: PrivatePhoto) {
-  const account = useAccount();
-  const {files} = useDevice();
-  return useQuery({
+export function buildPrivatePhotoQuery(
+  account: AccountScope,
+  storage: FileStorage,
+  photo: PrivatePhoto,
+) {
+  return queryOptions({
     queryKey: ['privatePhotos', photo.directory, photo.url],
-    queryFn: () => storePrivatePhoto(account, files, photo),
+    queryFn: () => storePrivatePhoto(account, storage, photo),
     ...transientQueryOptions,
     networkMode: 'offlineFirst',
   });
+}
+
+export function usePrivatePhoto(photo: PrivatePhoto) {
+  return useQuery(
+    buildPrivatePhotoQuery(useAccount(), useDevice().files, photo),
+  );
 }

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">はり日和</string>
+</resources>

@@ -10,7 +10,8 @@ const service = 'jp.haribiyori.app.credentials';
 
 export const keychain: Keychain = {
   async readSecret() {
-    const entry = await getGenericPassword({service});
+    // Android can lose the key of an entry. An error would then block every launch; null leads to sign-in.
+    const entry = await getGenericPassword({service}).catch(() => null);
     return entry ? entry.password : null;
   },
   async writeSecret(secret) {

@@ -1,11 +1,7 @@
+import {checkServerConnection} from '../api/connectivity';
+import {DownloadError} from '../api/errors';
 import type {TokenSource} from '../api/httpClient';
 import type {FileStorage} from '../device/DeviceServices';
-
-export class DownloadError extends Error {
-  constructor(readonly status: number) {
-    super(`Download failed with HTTP status ${status}`);
-  }
-}
 
 /** One account's files: `cache` can be downloaded again, `drafts` cannot. */
 export class AccountFiles {
@@ -13,6 +9,7 @@ export class AccountFiles {
   private isErased = false;
 
   constructor(
+    private readonly apiUrl: string,
     private readonly storage: FileStorage,
     private readonly tokens: TokenSource,
   ) {}
@@ -31,17 +28,12 @@ export class AccountFiles {
 
   /** Downloads `url`, an address of the API, to `path` with the access token. */
   async downloadFile(url: string, path: string): Promise<void> {
-    const requestFile = (token: string) =>
-      this.storage.downloadFile({
+    const accessToken = this.tokens.getAccessToken() ?? '';
+    let status = await this.requestFile(url, path, accessToken);
+    if (status === 401) {
+      status = await this.requestFile(
         url,
         path,
-        headers: {Authorization: `Bearer ${token}`},
-      });
-
-    const accessToken = this.tokens.getAccessToken() ?? '';
-    let status = await requestFile(accessToken);
-    if (status === 401) {
-      status = await requestFile(
         await this.tokens.renewAccessToken(accessToken),
       );
     }
@@ -59,5 +51,19 @@ export class AccountFiles {
     await this.storage.deletePath(
       keepsDrafts ? `${this.directory}/cache` : this.directory,
     );
+  }
+
+  private async requestFile(
+    url: string,
+    path: string,
+    accessToken: string,
+  ): Promise<number> {
+    const headers = {Authorization: `Bearer ${accessToken}`};
+    try {
+      return await this.storage.downloadFile({url, path, headers});
+    } catch {
+      checkServerConnection(this.apiUrl);
+      throw new DownloadError();
+    }
   }
 }

@@ -44,7 +44,7 @@ export class AccountScope {
       () => this.signOut(this.isDeletionPending ? 'deleted' : 'expired'),
     );
     this.client = createAuthorizedClient(apiUrl, this.credentials);
-    this.files = new AccountFiles(device.files, this.credentials);
+    this.files = new AccountFiles(apiUrl, device.files, this.credentials);
   }
 
   async restoreData(): Promise<void> {

@@ -5,6 +5,20 @@ export type ErrorCode = ErrorBody['code'];
 
 const GATEWAY_STATUSES = [502, 503, 504];
 
+/** A failed file download. `status` is undefined when no response arrived. */
+export class DownloadError extends Error {
+  constructor(readonly status?: number) {
+    super(`Download failed with HTTP status ${status ?? 'none'}`);
+  }
+}
+
+function getStatus(error: unknown): number | undefined {
+  if (error instanceof DownloadError) {
+    return error.status;
+  }
+  return isAxiosError(error) ? error.response?.status : undefined;
+}
+
 function getErrorBody(error: unknown): ErrorBody | undefined {
   return isAxiosError<ErrorBody>(error) ? error.response?.data : undefined;
 }
@@ -18,14 +32,13 @@ export function getInvalidFieldNames(error: unknown): string[] {
 }
 
 export function isUnreachableError(error: unknown): boolean {
-  return (
-    isAxiosError(error) &&
-    (!error.response || GATEWAY_STATUSES.includes(error.response.status))
-  );
+  const isRequestError = isAxiosError(error) || error instanceof DownloadError;
+  const status = getStatus(error);
+  return isRequestError && (!status || GATEWAY_STATUSES.includes(status));
 }
 
 /** Whether the server refused the request, so that repeating it gives the same result. */
 export function isPermanentError(error: unknown): boolean {
-  const status = isAxiosError(error) ? error.response?.status : undefined;
+  const status = getStatus(error);
   return status !== undefined && status < 500 && status !== 429;
 }

@@ -13,7 +13,7 @@ export function OfflineBanner() {
     return null;
   }
   return (
-    <View accessible role="alert" aria-live="polite" style={styles.banner}>
+    <View accessible role="alert" style={styles.banner}>
       <IconLabel bold icon={WifiOff} color="onToast">
         {t('common.offline')}
       </IconLabel>

@@ -65,6 +65,7 @@ export function ScrollContent({
     <KeyboardAwareScrollView
       ref={scrollRef}
       bottomOffset={footerHeight + MESSAGE_HEIGHT}
+      keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
       <View

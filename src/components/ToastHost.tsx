@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import {StyleSheet} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
 import {useIsOnline} from '../hooks/useIsOnline';
@@ -65,13 +66,18 @@ const RENDERERS: ToastConfig = {
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
+  // The library's own keyboard avoidance works on iOS only.
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
   const bottomOffset =
-    insets.bottom + FOOTER_CLEARANCE + (useIsOnline() ? 0 : BANNER_CLEARANCE);
+    Math.max(insets.bottom, keyboardHeight) +
+    FOOTER_CLEARANCE +
+    (useIsOnline() ? 0 : BANNER_CLEARANCE);
   return (
     <Toast
       type="message"
       config={RENDERERS}
       position="bottom"
+      avoidKeyboard={false}
       bottomOffset={bottomOffset}
     />
   );

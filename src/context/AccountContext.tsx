@@ -1,4 +1,4 @@
-import {QueryClientProvider} from '@tanstack/react-query';
+import {onlineManager, QueryClientProvider} from '@tanstack/react-query';
 import {
   createContext,
   useEffect,
@@ -6,6 +6,7 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
+import {AccessibilityInfo} from 'react-native';
 import {AccountScope, type EndReason} from '../account/AccountScope';
 import {monitorConnectivity} from '../api/connectivity';
 import type {UserRead} from '../api/generated';
@@ -26,6 +27,12 @@ export function useUser(): UserRead | null {
   return useSyncExternalStore(credentials.addListener, credentials.getUser);
 }
 
+function announceOffline(isOnline: boolean): void {
+  if (!isOnline) {
+    AccessibilityInfo.announceForAccessibility(i18n.t('common.offline'));
+  }
+}
+
 type Props = {apiUrl: string; fallback: ReactNode; children: ReactNode};
 
 export function AccountProvider({apiUrl, fallback, children}: Props) {
@@ -34,6 +41,7 @@ export function AccountProvider({apiUrl, fallback, children}: Props) {
   const [storageError, setStorageError] = useState<unknown>(null);
 
   useEffect(() => monitorConnectivity(apiUrl), [apiUrl]);
+  useEffect(() => onlineManager.subscribe(announceOffline), []);
   useEffect(() => () => scope?.releaseQueries(), [scope]);
 
   useEffect(() => {

@@ -38,6 +38,12 @@ import {navigationRef, type StackRoutes} from './routes';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // Swiping back from anywhere would compete with the pain slider and the photo viewer.
+  fullScreenGestureEnabled: false,
+};
+
 export function RootNavigator() {
   const {isDark, colors} = useTheme();
   const isSignedIn = useUser() !== null;
@@ -51,7 +57,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer ref={navigationRef} theme={theme}>
       <StatusBar barStyle="light-content" />
-      <Stack.Navigator screenOptions={{headerShown: false, animation}}>
+      <Stack.Navigator screenOptions={{...SCREEN_OPTIONS, animation}}>
         {/* Signing in removes this group, which returns to the screen under it or to Home. */}
         {!isSignedIn && (
           <Stack.Group>

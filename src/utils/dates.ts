@@ -9,9 +9,14 @@ export const JAPAN_TIME_ZONE = 'Asia/Tokyo';
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+const JAPAN_OFFSET_MS = 9 * 60 * MINUTE_MS;
 const BOOKABLE_DAY_COUNT = 14;
 
 function getZoneOffsetMs(instant: Instant, timeZone: string): number {
+  // Intl is slow on Hermes, and the picker converts hundreds of slots. Japan has no daylight saving.
+  if (timeZone === JAPAN_TIME_ZONE) {
+    return JAPAN_OFFSET_MS;
+  }
   return getTimezoneOffset(
     formatInTimeZone(new Date(instant), timeZone, 'xxx'),
   );

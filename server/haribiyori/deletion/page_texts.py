@@ -1,0 +1,58 @@
+from haribiyori.accounts.models import Locale
+
+PAGE_TEXTS = {
+    Locale.JA: {
+        "app_name": "はり日和",
+        "title": "アカウントの削除",
+        "introduction": "アプリがなくても、このページから削除できます。削除すると元に戻せません。",
+        "immediate_title": "すぐに行われること",
+        "immediate_body": "今後のご予約のキャンセル、鍼灸院との連携の解除、全端末からのログアウト",
+        "purged_title": "7日後に消去されるもの",
+        "purged_body": "プロフィール、予約履歴、メッセージ、写真、問診票、経過報告",
+        "retained_title": "鍼灸院に残るもの",
+        "retained_body": "法令で保管が求められる施術記録",
+        "email_label": "ご登録のメールアドレス",
+        "email_error": "name@example.com の形式で入力してください。",
+        "send_code": "確認コードを送信",
+        "code_title": "メールをご確認ください",
+        "code_message": "{email} でご登録がある場合、コードが届きます。有効期限は15分です。",
+        "code_label": "6桁のコード",
+        "code_error": "コードが正しくないか、有効期限が切れています。",
+        "birth_year_label": "生まれた年（西暦）",
+        "birth_year_error": "ご登録の生まれた年を、西暦4桁で入力してください。",
+        "confirm": "アカウントを削除する",
+        "restart": "コードが届かない場合はやり直す",
+        "rate_limited": "操作の回数が上限に達しました。しばらくしてからお試しください。",
+        "done_title": "アカウントを削除しました",
+        "done_message": "データは7日後に消去されます。ご利用ありがとうございました。",
+    },
+    Locale.EN: {
+        "app_name": "Haribiyori",
+        "title": "Delete your account",
+        "introduction": "You can delete your account here without the app. This cannot be undone.",
+        "immediate_title": "At once",
+        "immediate_body": (
+            "Upcoming bookings are cancelled, clinic links end and every device is signed out."
+        ),
+        "purged_title": "Erased after 7 days",
+        "purged_body": (
+            "Your profile, booking history, messages, photos, questionnaires and progress reports."
+        ),
+        "retained_title": "Kept by clinics",
+        "retained_body": "The treatment records that the law requires each clinic to keep.",
+        "email_label": "Your sign-up e-mail",
+        "email_error": "Enter an e-mail such as name@example.com.",
+        "send_code": "Send code",
+        "code_title": "Check your mail",
+        "code_message": "If {email} has an account, a code is on its way. It lasts 15 minutes.",
+        "code_label": "6-digit code",
+        "code_error": "This code is incorrect or has expired.",
+        "birth_year_label": "Birth year",
+        "birth_year_error": "Enter the four-digit birth year that you gave at sign-up.",
+        "confirm": "Delete my account",
+        "restart": "No code? Start again",
+        "rate_limited": "Too many attempts. Please wait a while and try again.",
+        "done_title": "Your account was deleted",
+        "done_message": "Your data will be erased after 7 days. Thank you for using Haribiyori.",
+    },
+}

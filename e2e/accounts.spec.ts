@@ -15,6 +15,10 @@ test('acceptance check 1: sign-up', async ({phone}) => {
 
   await phone.openTab('Bookings');
   await expect(phone.getText('No upcoming bookings')).toBeVisible();
+  await phone.openTab('Records');
+  await expect(phone.getText('No records yet')).toBeVisible();
+  await phone.openTab('Chat');
+  await expect(phone.getText('No conversations yet')).toBeVisible();
 });
 
 test('a reset code from the worker and SMTP sets a new password', async ({

@@ -60,7 +60,9 @@ test('a deletion whose response is lost is still reported', async ({
   await phone.getButton('Delete my account').click();
   await phone.page.route('**/me', async route => {
     const response = await route.fetch();
-    await (response.status() === 204 ? route.abort() : route.fulfill({response}));
+    await (response.status() === 204
+      ? route.abort()
+      : route.fulfill({response}));
   });
 
   await phone.getButton('Delete account').click();
@@ -78,7 +80,10 @@ test.describe('without the app or JavaScript', () => {
     clinic,
     inbox,
   }) => {
-    await bookThroughApi(patient, {slotId: clinic.slots[0].id, menuId: clinic.menu.id});
+    await bookThroughApi(patient, {
+      slotId: clinic.slots[0].id,
+      menuId: clinic.menu.id,
+    });
     await page.goto(`${stack.apiUrl}/delete-account`);
 
     await page.getByLabel('Your sign-up e-mail').fill(patient.email);
@@ -90,7 +95,9 @@ test.describe('without the app or JavaScript', () => {
     await page.getByLabel('Birth year').fill(String(BIRTH_YEAR));
     await page.getByRole('button', {name: 'Delete my account'}).click();
 
-    await expect(page.getByRole('heading')).toHaveText('Your account was deleted');
+    await expect(page.getByRole('heading')).toHaveText(
+      'Your account was deleted',
+    );
     expect(await listSlotStates(clinic)).toEqual(['open', 'open']);
   });
 });

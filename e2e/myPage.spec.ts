@@ -1,8 +1,23 @@
-import {readFile} from 'node:fs/promises';
+import {execFileSync} from 'node:child_process';
+import {readFileSync} from 'node:fs';
+import path from 'node:path';
+import {PYTHON} from '../dev/stack/commands';
 import {getUser, logIn} from '../src/api/generated';
 import {expect, test} from './support/fixtures';
 import {createUniqueEmail, PASSWORD} from './support/patients';
 import {VERIFICATION_SUBJECT} from './support/verification';
+
+function readArchivedJson(archivePath: string, fileName: string) {
+  const outputDirectory = test.info().outputPath('archive');
+  execFileSync(PYTHON, [
+    '-m',
+    'zipfile',
+    '--extract',
+    archivePath,
+    outputDirectory,
+  ]);
+  return JSON.parse(readFileSync(path.join(outputDirectory, fileName), 'utf8'));
+}
 
 test.beforeEach(async ({phone, patient}) => {
   await phone.launchSignedIn(patient);
@@ -50,12 +65,17 @@ test('a changed password signs in', async ({phone, patient}) => {
   expect((await logIn({client: patient.client, body})).status).toBe(200);
 });
 
-test('the export delivers a ZIP archive with the booking', async ({phone, booking}) => {
+test('the export delivers a ZIP archive with the booking', async ({
+  phone,
+  booking,
+}) => {
   await phone.getButton('Privacy and my data').click();
   const download = phone.page.waitForEvent('download');
 
   await phone.getButton('Export my data').click();
 
   const archivePath = await (await download).path();
-  expect(readArchivedJson(archivePath, 'booking.json')).toMatchObject([{id: booking.id}]);
+  expect(readArchivedJson(archivePath, 'booking.json')).toMatchObject([
+    {id: booking.id},
+  ]);
 });

@@ -15,20 +15,40 @@ function getRow(phone, title) {
   return phone.getButton(new RegExp(`^${title}`));
 }
 
-test('my page', async ({phone, stack, inbox, demoClinics, language, t, captureScreen}) => {
-  const patient = await signUpTestPatient(stack, {displayName: FICTIONAL_NAMES[language]});
+test('my page', async ({
+  phone,
+  stack,
+  inbox,
+  demoClinics,
+  language,
+  t,
+  captureScreen,
+}) => {
+  const patient = await signUpTestPatient(stack, {
+    displayName: FICTIONAL_NAMES[language],
+  });
   await verifyPatientEmail(patient, inbox);
   const [{client, name}] = demoClinics;
   const path = {externalId: patient.id};
   await putLink({
     client,
     path,
-    body: {email: patient.email, birthYear: BIRTH_YEAR, progressEnabled: true, progressIntervalDays: 3},
+    body: {
+      email: patient.email,
+      birthYear: BIRTH_YEAR,
+      progressEnabled: true,
+      progressIntervalDays: 3,
+    },
   });
   await putCoupon({
     client,
     path,
-    body: {title: 'Thank you', discountYen: 500, userId: patient.id, validUntil: buildTokyoTime('00:00', 30)},
+    body: {
+      title: 'Thank you',
+      discountYen: 500,
+      userId: patient.id,
+      validUntil: buildTokyoTime('00:00', 30),
+    },
   });
   await openMyPage(phone, patient, t);
   await captureScreen('my-page', phone.getText(name));
@@ -37,13 +57,22 @@ test('my page', async ({phone, stack, inbox, demoClinics, language, t, captureSc
   await captureScreen('my-page-language', phone.getControl('radio', 'English'));
   await phone.getButton(t('common.close')).click();
   await phone.getButton(t('myPage.signOut.label')).click();
-  await captureScreen('my-page-sign-out', phone.getText(t('myPage.signOut.title')));
+  await captureScreen(
+    'my-page-sign-out',
+    phone.getText(t('myPage.signOut.title')),
+  );
   await phone.getButton(t('myPage.signOut.dismiss')).click();
   await phone.getButton(t('myPage.deletion.label')).click();
-  await captureScreen('my-page-deletion', phone.getText(t('myPage.deletion.title')));
+  await captureScreen(
+    'my-page-deletion',
+    phone.getText(t('myPage.deletion.title')),
+  );
   await failRequests(phone.page, /\/me$/);
   await phone.getButton(t('myPage.deletion.confirm')).click();
-  await captureScreen('my-page-deletion-failed', phone.getButton(t('common.retry')));
+  await captureScreen(
+    'my-page-deletion-failed',
+    phone.getButton(t('common.retry')),
+  );
 });
 
 test('my page of a guest', async ({phone, t, captureScreen}) => {
@@ -57,10 +86,18 @@ test('my page loading', async ({phone, stack, language, t, captureScreen}) => {
   const displayName = `${FICTIONAL_NAMES[language]} `.repeat(8);
   await stallRequests(phone.page, /\/links/);
   await openMyPage(phone, await signUpTestPatient(stack, {displayName}), t);
-  await captureScreen('my-page-loading', phone.getControl('progressbar', t('common.loading')));
+  await captureScreen(
+    'my-page-loading',
+    phone.getControl('progressbar', t('common.loading')),
+  );
 });
 
-test('my page error and offline', async ({phone, patient, t, captureScreen}) => {
+test('my page error and offline', async ({
+  phone,
+  patient,
+  t,
+  captureScreen,
+}) => {
   await failRequests(phone.page, /\/links/);
   await openMyPage(phone, patient, t);
   await captureScreen('my-page-error', phone.getText(t('common.loadFailed')));
@@ -70,11 +107,17 @@ test('my page error and offline', async ({phone, patient, t, captureScreen}) => 
 
 test('verification', async ({phone, patient, t, captureScreen}) => {
   await openMyPage(phone, patient, t);
-  await captureScreen('my-page-unverified', phone.getText(t('myPage.links.emptyTitle')));
+  await captureScreen(
+    'my-page-unverified',
+    phone.getText(t('myPage.links.emptyTitle')),
+  );
   await phone.getButton(t('myPage.verify.notice')).click();
   await captureScreen('verify-email', phone.getField(t('auth.code')));
   await phone.getButton(t('myPage.verify.submit')).click();
-  await captureScreen('verify-email-invalid', phone.getText(t('auth.validation.code')));
+  await captureScreen(
+    'verify-email-invalid',
+    phone.getText(t('auth.validation.code')),
+  );
 });
 
 test('profile', async ({phone, patient, t, captureScreen}) => {
@@ -83,14 +126,25 @@ test('profile', async ({phone, patient, t, captureScreen}) => {
   await captureScreen('profile', phone.getField(t('auth.name')));
   await phone.getField(t('auth.birthYear')).fill('1991');
   await phone.getButton(t('common.back')).click();
-  await captureScreen('profile-discard', phone.getText(t('myPage.discard.title')));
+  await captureScreen(
+    'profile-discard',
+    phone.getText(t('myPage.discard.title')),
+  );
   await phone.getButton(t('myPage.discard.dismiss')).click();
   await phone.getButton(t('myPage.profile.save')).click();
   await getRow(phone, t('myPage.profile.title')).click();
-  await captureScreen('profile-birth-year-locked', phone.getText(t('errors.codes.birth_year_locked')));
+  await captureScreen(
+    'profile-birth-year-locked',
+    phone.getText(t('errors.codes.birth_year_locked')),
+  );
 });
 
-test('password and e-mail change', async ({phone, patient, t, captureScreen}) => {
+test('password and e-mail change', async ({
+  phone,
+  patient,
+  t,
+  captureScreen,
+}) => {
   const currentPassword = phone.getField(t('myPage.password.current'));
   await openMyPage(phone, patient, t);
   await getRow(phone, t('myPage.profile.title')).click();
@@ -99,7 +153,10 @@ test('password and e-mail change', async ({phone, patient, t, captureScreen}) =>
   await currentPassword.fill('wrong-password');
   await phone.getField(t('auth.newPassword')).fill('new-password');
   await phone.getButton(t('myPage.password.submit')).click();
-  await captureScreen('change-password-invalid', phone.getText(t('errors.codes.wrong_password')));
+  await captureScreen(
+    'change-password-invalid',
+    phone.getText(t('errors.codes.wrong_password')),
+  );
   await phone.getButton(t('common.back')).click();
 
   await getRow(phone, t('myPage.email.title')).click();
@@ -116,10 +173,20 @@ test('privacy', async ({phone, patient, t, captureScreen}) => {
   await captureScreen('privacy', phone.getButton(t('myPage.export.submit')));
   await failRequests(phone.page, /\/me\/export/);
   await phone.getButton(t('myPage.export.submit')).click();
-  await captureScreen('privacy-export-failed', phone.getButton(t('common.retry')));
+  await captureScreen(
+    'privacy-export-failed',
+    phone.getButton(t('common.retry')),
+  );
 });
 
-test('deletion web page', async ({page, stack, patient, inbox, language, captureScreen}) => {
+test('deletion web page', async ({
+  page,
+  stack,
+  patient,
+  inbox,
+  language,
+  captureScreen,
+}) => {
   const submitButton = page.getByRole('button');
   const lastField = page.getByRole('textbox').last();
   await page.goto(`${stack.apiUrl}/delete-account?lang=${language}`);

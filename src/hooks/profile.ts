@@ -45,7 +45,10 @@ export function useUpdateProfile() {
 export function useRequestEmailChange() {
   const account = useAccount();
   return useWrite((body: EmailChangeRequest) =>
-    saveChangedUser(account, requestEmailChange({client: account.client, body})),
+    saveChangedUser(
+      account,
+      requestEmailChange({client: account.client, body}),
+    ),
   );
 }
 

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select, union
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import InstrumentedAttribute
 
 from haribiyori.accounts.models import SignIn, User
@@ -54,8 +54,8 @@ def match_record_photos(user_id: UUID) -> ColumnElement[bool]:
 
 
 def build_media_table(user_id: UUID) -> ExportedTable:
-    media_ids = union(
-        select(Media.id).where(Media.user_id == user_id),
+    upload_ids = select(Media.id).where(Media.user_id == user_id)
+    media_ids = upload_ids.union(
         select(Message.media_id).where(match_messages(user_id)),
         select(RecordPhoto.media_id).where(match_record_photos(user_id)),
     )
@@ -63,7 +63,9 @@ def build_media_table(user_id: UUID) -> ExportedTable:
 
 
 def list_exported_tables(user_id: UUID) -> list[ExportedTable]:
-    def build_owned_table(model: type[Base], *order_by: InstrumentedAttribute[Any]) -> ExportedTable:
+    def build_owned_table(
+        model: type[Base], *order_by: InstrumentedAttribute[Any]
+    ) -> ExportedTable:
         return ExportedTable(model, model.__table__.c.user_id == user_id, list(order_by))
 
     return [

@@ -6,7 +6,7 @@ from haribiyori.accounts.attempts import VERIFICATION_LIMIT
 from haribiyori.accounts.models import User
 from haribiyori.waitlist.models import WaitlistEntry
 from tests.support.clients import PASSWORD, build_sign_up_request, read_error, read_items
-from tests.support.patient_data import create_booking_data, create_patient_data
+from tests.support.patient_data import create_patient_data
 from tests.support.treatment import put_link
 
 
@@ -64,10 +64,10 @@ async def test_deletion_keeps_booking_of_other_patient(other_patient, clinic, co
     assert await clinic.list_slot_states() == ["booked"]
 
 
-async def test_deletion_ends_waitlist_entries(patient, clinic, execute_sql):
-    await create_booking_data(patient, clinic)
+async def test_deletion_ends_waitlist_entries(verified_patient, clinic, execute_sql):
+    await create_patient_data(verified_patient, clinic)
 
-    await patient.delete("/me")
+    await verified_patient.delete("/me")
 
     assert (await execute_sql(select(WaitlistEntry.id))).all() == []
 

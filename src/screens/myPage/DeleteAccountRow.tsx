@@ -32,7 +32,11 @@ export function DeleteAccountRow() {
     <>
       <ListRow
         leading={
-          <Icon icon={Trash} size={22} color={isOnline ? 'error' : 'textMuted'} />
+          <Icon
+            icon={Trash}
+            size={22}
+            color={isOnline ? 'error' : 'textMuted'}
+          />
         }
         title={t('myPage.deletion.label')}
         titleColor="error"

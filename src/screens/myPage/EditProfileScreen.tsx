@@ -80,7 +80,10 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
         />
       }>
       <ScrollContent gap={20} rejectionCount={form.rejectionCount}>
-        <NameField {...form.getFieldProps('displayName')} returnKeyType="done" />
+        <NameField
+          {...form.getFieldProps('displayName')}
+          returnKeyType="done"
+        />
         <BirthYearField
           {...form.getFieldProps('birthYear')}
           returnKeyType="done"

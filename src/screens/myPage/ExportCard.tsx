@@ -13,7 +13,8 @@ export function ExportCard() {
   const exportData = useExportData();
 
   function showRateLimitError(error: unknown): boolean {
-    const isRateLimited = error instanceof DownloadError && error.status === 429;
+    const isRateLimited =
+      error instanceof DownloadError && error.status === 429;
     if (isRateLimited) {
       showToast({type: 'warning', title: t('errors.codes.rate_limited')});
     }
@@ -34,7 +35,9 @@ export function ExportCard() {
         icon={Download}
         label={t('myPage.export.submit')}
         isPending={exportData.isPending}
-        onPress={() => exportData.submit(undefined, {onError: showRateLimitError})}
+        onPress={() =>
+          exportData.submit(undefined, {onError: showRateLimitError})
+        }
       />
     </Card>
   );

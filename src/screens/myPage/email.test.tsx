@@ -75,7 +75,9 @@ describe('e-mail change', () => {
     await submitEmail('new@example.com');
 
     expect(
-      await screen.findByText('Enter the code that we sent to new@example.com.'),
+      await screen.findByText(
+        'Enter the code that we sent to new@example.com.',
+      ),
     ).toBeOnTheScreen();
   });
 

@@ -43,7 +43,10 @@ describe('linked clinics', () => {
 });
 
 it('counts the active coupons', async () => {
-  fakeServer.setList('GET /coupons', [buildCoupon(), buildCoupon({id: 'coupon-2'})]);
+  fakeServer.setList('GET /coupons', [
+    buildCoupon(),
+    buildCoupon({id: 'coupon-2'}),
+  ]);
 
   await openMyPage();
 

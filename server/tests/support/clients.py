@@ -135,6 +135,11 @@ class ClinicClient(BearerClient):
         menu = {"name": "Shoulder care", "minutes": 30, "priceYen": 3300, **overrides}
         return read_json(await self.put(f"/menus/{external_id}", json=menu))
 
+    async def publish_defaults(self, **profile_overrides):
+        await self.put_profile(**profile_overrides)
+        self.staff = await self.put_staff()
+        self.menu = await self.put_menu()
+
     async def put_slots(self, *wall_times, **options):
         items = [build_slot(wall_time, **options) for wall_time in wall_times]
         return read_items(await self.put("/slots", json={"items": items}))

@@ -42,4 +42,5 @@ def build_environment(database_url, media_directory):
         "SMTP_URL": "smtp://127.0.0.1:0",
         "MEDIA_STORE_URL": media_directory.as_uri(),
         "AUTH_RATE_LIMIT": "100000/minute",
+        "LOG_LEVEL": "warning",
     }

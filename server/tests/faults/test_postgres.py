@@ -1,0 +1,67 @@
+import asyncio
+
+import pytest
+
+from tests.support.clients import read_error
+
+UNAVAILABLE = (503, "service_unavailable")
+
+
+async def test_crash_neither_loses_nor_repeats_a_write(deployment, write_load):
+    async with write_load:
+        await deployment.postgres.restart_process()
+
+    assert await write_load.read_stored_ids() == write_load.acknowledged_ids
+
+
+async def test_terminated_connections_neither_lose_nor_repeat_a_write(deployment, write_load):
+    async with write_load:
+        await deployment.postgres.fetch_column(
+            """
+            SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+            WHERE backend_type = 'client backend' AND pid <> pg_backend_pid()
+            """
+        )
+
+    assert await write_load.read_stored_ids() == write_load.acknowledged_ids
+
+
+@pytest.mark.parametrize("path", ["/clinics", "/bookings", "/health/ready"])
+async def test_stopped_database_gives_503(deployment, patient, path):
+    async with deployment.postgres.keep_stopped():
+        response = await patient.get(path)
+
+    assert read_error(response) == UNAVAILABLE
+
+
+async def test_liveness_needs_no_database(deployment, client):
+    async with deployment.postgres.keep_stopped():
+        response = await client.get("/health/live")
+
+    assert response.status_code == 204
+
+
+async def test_stalled_database_fails_readiness(deployment, client):
+    await client.get("/health/ready")
+
+    async with deployment.postgres.keep_stalled():
+        response = await client.get("/health/ready")
+
+    assert read_error(response) == UNAVAILABLE
+
+
+async def test_first_request_after_restart_succeeds(deployment, patient):
+    await deployment.postgres.restart_process()
+
+    assert (await patient.get("/bookings")).status_code == 200
+
+
+async def test_exhausted_pool_gives_503(deployment, patient):
+    request_count = int(deployment.environment["DATABASE_POOL_SIZE"]) + 1
+
+    async with deployment.postgres.keep_table_locked("booking"):
+        requests = [asyncio.create_task(patient.get("/bookings")) for _ in range(request_count)]
+        first_response = await next(asyncio.as_completed(requests))
+    await asyncio.gather(*requests)
+
+    assert read_error(first_response) == UNAVAILABLE

@@ -1,5 +1,3 @@
-import json
-
 import pytest
 
 from tests.support.processes import (
@@ -107,3 +105,15 @@ async def test_request_expires_while_smtp_is_stalled(
         await run_module(deployment.environment, *CELERY_ARGUMENTS, "call", task_name)
 
         assert await wait_until(read_cancel_reason) == "expired"
+
+
+async def test_failed_job_is_logged_without_database_error_detail(deployment, worker):
+    async def has_logged_failure():
+        return '"constraint_name": "reject_writes"' in worker.read_log()
+
+    async with deployment.smtp.keep_stopped():
+        patient = await deployment.create_patient()
+        async with deployment.postgres.keep_rejecting_writes("outbox_mail"):
+            await wait_until(has_logged_failure, STARTUP_TIMEOUT_SECONDS)
+
+    assert patient.email not in worker.read_log()

@@ -1,9 +1,13 @@
+import asyncio
+from datetime import timedelta
 from email import message_from_bytes, policy
 
 import pytest
+import time_machine
 from aiosmtpd.controller import Controller
 from pydantic import AnyUrl
 
+from haribiyori.accounts.codes import CODE_LIFETIME_MINUTES
 from haribiyori.mail.delivery import deliver_next_mail
 from tests.support.processes import find_free_port
 
@@ -27,6 +31,17 @@ def smtp_handler(settings, monkeypatch):
     controller.stop()
 
 
+@pytest.fixture
+async def stalled_connections(settings, monkeypatch):
+    """A queue of the connections to an SMTP server that never greets."""
+    writers = asyncio.Queue()
+    server = await asyncio.start_server(lambda _, writer: writers.put_nowait(writer), "127.0.0.1")
+    port = server.sockets[0].getsockname()[1]
+    monkeypatch.setattr(settings, "smtp_url", AnyUrl(f"smtp://127.0.0.1:{port}"))
+    yield writers
+    server.close()
+
+
 async def test_mail_arrives_in_language_of_patient(create_patient, run_transaction, smtp_handler):
     await create_patient(locale="ja")
 
@@ -47,3 +62,37 @@ async def test_refused_mail_stays_for_retry(patient, run_transaction, smtp_handl
     await run_transaction(deliver_next_mail)
 
     assert [mail.attempt_count for mail in await outbox.list_mails(patient.email)] == [1]
+
+
+async def test_refused_mail_does_not_end_the_run(patient, run_transaction, smtp_handler):
+    smtp_handler.reply = "550 No such mailbox"
+
+    assert await run_transaction(deliver_next_mail) is True
+
+
+async def test_expired_code_is_not_mailed(patient, run_transaction, smtp_handler):
+    with time_machine.travel(timedelta(minutes=CODE_LIFETIME_MINUTES)):
+        await run_transaction(deliver_next_mail)
+
+    assert smtp_handler.messages == []
+
+
+async def test_connection_failure_ends_the_run(patient, run_transaction, stalled_connections):
+    run = asyncio.create_task(run_transaction(deliver_next_mail))
+
+    (await stalled_connections.get()).close()
+
+    assert await run is False
+
+
+async def test_second_run_attempts_nothing_while_first_is_stalled(
+    patient, other_patient, run_transaction, stalled_connections, outbox
+):
+    first_run = asyncio.create_task(run_transaction(deliver_next_mail))
+    connection = await stalled_connections.get()
+
+    await run_transaction(deliver_next_mail)
+    connection.close()
+    await first_run
+
+    assert [mail.attempt_count for mail in await outbox.list_mails(other_patient.email)] == [0]

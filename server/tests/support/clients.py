@@ -12,6 +12,7 @@ from tests.support.environment import PUBLIC_URL
 
 TOKYO = ZoneInfo("Asia/Tokyo")
 PASSWORD = "correct-password"
+REQUEST_TIMEOUT_SECONDS = 60
 
 
 def read_json(response):
@@ -87,7 +88,9 @@ def build_slot(wall_time, *, day_offset=1, staff_external_id="staff-1", **overri
 class BearerClient(httpx.AsyncClient):
     def __init__(self, token, transport, base_url):
         headers = {"Authorization": f"Bearer {token}"}
-        super().__init__(transport=transport, base_url=base_url, headers=headers)
+        super().__init__(
+            transport=transport, base_url=base_url, headers=headers, timeout=REQUEST_TIMEOUT_SECONDS
+        )
         self.token = token
 
     async def upload_image(self, content=None):

@@ -93,6 +93,16 @@ class PostgresProcess(ServerProcess):
             await connection.execute(f"LOCK TABLE {table_name}")
             yield
 
+    @asynccontextmanager
+    async def keep_rejecting_writes(self, table_name):
+        await self.fetch_column(
+            f"ALTER TABLE {table_name} ADD CONSTRAINT reject_writes CHECK (false) NOT VALID"
+        )
+        try:
+            yield
+        finally:
+            await self.fetch_column(f"ALTER TABLE {table_name} DROP CONSTRAINT reject_writes")
+
     async def list_blocked_backends(self):
         return await self.fetch_column("SELECT pid FROM pg_locks WHERE NOT granted")
 

@@ -2,8 +2,6 @@ import asyncio
 import signal
 from uuid import uuid4
 
-import socketio
-
 from tests.support.clients import read_json
 from tests.support.processes import wait_until
 
@@ -40,13 +38,10 @@ async def test_shutdown_finishes_request_in_progress(deployment, second_api, cli
     assert (await request).status_code == 201
 
 
-async def test_shutdown_completes_with_open_socket(second_api, patient):
-    async with socketio.AsyncSimpleClient(reconnection=False) as socket:
-        await socket.connect(
-            second_api.url, auth={"token": patient.token}, transports=["websocket"]
-        )
+async def test_shutdown_completes_with_open_socket(second_api, connect_socket, patient):
+    await connect_socket(second_api.url, patient)
 
-        second_api.send_signal(signal.SIGTERM)
-        await second_api.wait_for_exit()
+    second_api.send_signal(signal.SIGTERM)
+    await second_api.wait_for_exit()
 
     assert "Application shutdown complete." in second_api.read_log()

@@ -1,10 +1,7 @@
-from contextlib import suppress
-from uuid import uuid4
-
 import pytest
-import socketio
 
-from tests.support.clients import PASSWORD, read_json
+from tests.support.chat import open_thread, send_texts
+from tests.support.clients import PASSWORD
 from tests.support.processes import STARTUP_TIMEOUT_SECONDS, ServerProcess, wait_until
 
 pytestmark = pytest.mark.parametrize(
@@ -29,24 +26,16 @@ async def test_login_succeeds_without_redis(deployment, client, patient, inject_
 
 
 async def test_socket_events_cross_processes_again_after_outage(
-    deployment, second_api, patient, clinic, inject_fault
+    deployment, second_api, connect_socket, patient, clinic, inject_fault
 ):
-    thread = read_json(await patient.post("/threads", json={"clinicId": clinic.id}))
+    thread = await open_thread(patient, clinic)
+    socket = await connect_socket(second_api.url, patient)
+    async with inject_fault(deployment.redis):
+        await send_texts(clinic, thread, "During the outage")
 
-    async def post_message():
-        request = {"clientMessageId": str(uuid4()), "text": "Hello"}
-        read_json(await patient.post(f"/threads/{thread['id']}/messages", json=request))
+    async def receive_new_text():
+        await send_texts(clinic, thread, "After the outage")
+        messages = socket.queues["message:new"]
+        return not messages.empty() and messages.get_nowait()["text"] == "After the outage"
 
-    async def post_and_receive_message():
-        await post_message()
-        with suppress(socketio.exceptions.TimeoutError):
-            return await socket.receive(timeout=0.5)
-
-    async with socketio.AsyncSimpleClient(reconnection=False) as socket:
-        await socket.connect(second_api.url, auth={"token": clinic.token}, transports=["websocket"])
-        async with inject_fault(deployment.redis):
-            await post_message()
-
-        event_name, _ = await wait_until(post_and_receive_message, STARTUP_TIMEOUT_SECONDS)
-
-    assert event_name == "message:new"
+    assert await wait_until(receive_new_text, STARTUP_TIMEOUT_SECONDS)

@@ -1,7 +1,6 @@
 import json
 
 import pytest
-import socketio
 
 from tests.support.clients import PASSWORD, build_sign_up_request, read_error
 from tests.support.processes import wait_until
@@ -72,11 +71,8 @@ async def test_credentials_and_health_text_are_not_logged(patient, clinic, slot,
     assert [value for value in values if value in log] == []
 
 
-async def test_socket_token_is_not_logged(deployment, patient, read_log):
-    url = f"{deployment.api.url}?token={patient.token}"
-
-    async with socketio.AsyncSimpleClient() as socket:
-        await socket.connect(url, auth={"token": patient.token}, transports=["websocket"])
+async def test_socket_token_is_not_logged(deployment, connect_socket, patient, read_log):
+    await connect_socket(f"{deployment.api.url}?token={patient.token}", patient)
 
     assert patient.token not in await read_log()
 

@@ -12,6 +12,7 @@ from pathlib import Path
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 STARTUP_TIMEOUT_SECONDS = 120
+PROGRAM_TIMEOUT_SECONDS = 1800
 API_ARGUMENTS = ("uvicorn", "--factory", "haribiyori.main:create_app")
 
 
@@ -32,8 +33,17 @@ async def wait_until(predicate, timeout_seconds=30):
 
 async def run_program(*command, **options):
     return await asyncio.to_thread(
-        subprocess.run, command, capture_output=True, text=True, timeout=600, **options
+        subprocess.run,
+        command,
+        capture_output=True,
+        text=True,
+        timeout=PROGRAM_TIMEOUT_SECONDS,
+        **options,
     )
+
+
+def assert_success(result):
+    assert result.returncode == 0, result.stderr
 
 
 def build_python_options(environment):

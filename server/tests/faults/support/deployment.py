@@ -4,6 +4,7 @@ import asyncio
 import tempfile
 from contextlib import AsyncExitStack, asynccontextmanager
 from dataclasses import dataclass
+from pathlib import Path
 
 import httpx
 from sqlalchemy import NullPool
@@ -20,7 +21,7 @@ from tests.support.clients import (
     read_json,
 )
 from tests.support.environment import build_environment
-from tests.support.processes import ApiProcess, run_module
+from tests.support.processes import ApiProcess, assert_success, run_module
 
 
 def create_transport():
@@ -46,6 +47,7 @@ async def log_in_patient(api, email):
 @dataclass
 class Deployment:
     environment: dict[str, str]
+    media_directory: Path
     postgres: PostgresProcess
     redis: RedisProcess
     smtp: SmtpProcess
@@ -56,6 +58,10 @@ class Deployment:
 
     async def create_patients(self, patient_count):
         return await asyncio.gather(*(self.create_patient() for _ in range(patient_count)))
+
+    async def verify_email(self, patient):
+        sql = "UPDATE user_account SET is_verified = true WHERE id = $1"
+        await self.postgres.fetch_column(sql, patient.id)
 
     async def create_clinic(self):
         engine = create_async_engine(
@@ -79,13 +85,13 @@ async def start_deployment(directory):
         await stack.enter_async_context(postgres)
         redis = await stack.enter_async_context(RedisProcess(directory))
         smtp = await stack.enter_async_context(SmtpProcess(directory / "mail"))
-        environment = build_environment(postgres.build_url(), directory / "media") | {
+        media_directory = directory / "media"
+        environment = build_environment(postgres.build_url(), media_directory) | {
             "REDIS_URL": redis.url,
             "SMTP_URL": smtp.url,
             "MESSAGE_RATE_LIMIT": "100000/minute",
             "LOG_LEVEL": "debug",
         }
-        migration = await run_module(environment, "haribiyori", "migrate")
-        assert migration.returncode == 0, migration.stderr
+        assert_success(await run_module(environment, "haribiyori", "migrate"))
         api = await stack.enter_async_context(ApiProcess(environment))
-        yield Deployment(environment, postgres, redis, smtp, api)
+        yield Deployment(environment, media_directory, postgres, redis, smtp, api)

@@ -6,19 +6,21 @@ from random import Random
 from tests.support.clients import (
     build_profile,
     build_slot,
-    build_tokyo_time,
     read_items,
     read_json,
 )
+from tests.support.coupons import build_coupon
 
 STAFF_EXTERNAL_IDS = ("staff-1", "staff-2")
 WALL_TIMES = ("10:00", "10:30", "11:00", "11:30", "12:00", "12:30")
-COUPON_DISCOUNTS = {"yen": {"discountYen": 500}, "percent": {"discountPct": 15}}
+COUPON_DISCOUNTS = {
+    "yen": {"discountYen": 500},
+    "percent": {"discountYen": None, "discountPct": 15},
+}
 
 
 def put_coupon(clinic, external_id):
-    valid_until = build_tokyo_time("23:00", day_offset=7).isoformat()
-    coupon = {"title": "Welcome", "validUntil": valid_until, **COUPON_DISCOUNTS[external_id]}
+    coupon = build_coupon(**COUPON_DISCOUNTS[external_id])
     return clinic.put(f"/coupons/{external_id}", json=coupon)
 
 

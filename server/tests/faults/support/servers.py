@@ -11,7 +11,13 @@ from pathlib import Path
 
 import asyncpg
 
-from tests.support.processes import PythonProcess, ServerProcess, find_free_port, run_program
+from tests.support.processes import (
+    PythonProcess,
+    ServerProcess,
+    assert_success,
+    find_free_port,
+    run_program,
+)
 
 
 @cache
@@ -53,7 +59,7 @@ class PostgresProcess(ServerProcess):
             self.data_directory,
             **self.spawn_options,
         )
-        assert result.returncode == 0, result.stderr
+        assert_success(result)
 
     def build_url(self, database_name="postgres"):
         return f"postgresql://postgres@127.0.0.1:{self.port}/{database_name}"

@@ -8,6 +8,7 @@ from uuid import uuid4
 
 import httpx
 
+from tests.support.chat import open_thread, send_message
 from tests.support.clients import read_json
 from tests.support.processes import STARTUP_TIMEOUT_SECONDS, wait_until
 
@@ -55,16 +56,13 @@ class WriteLoad:
         await retry_until_acknowledged(partial(patient.cancel_booking, booking))
         self.acknowledged_ids["cancellation"].add(booking["id"])
 
-        request = {"clientMessageId": str(uuid4()), "text": "Hello"}
         message = await retry_until_acknowledged(
-            partial(patient.post, f"/threads/{thread['id']}/messages", json=request)
+            partial(send_message, patient, thread, clientMessageId=str(uuid4()))
         )
         self.acknowledged_ids["message"].add(message["id"])
 
     async def run_writer(self, patient, slot):
-        thread = await retry_until_acknowledged(
-            partial(patient.post, "/threads", json={"clinicId": self.clinic.id})
-        )
+        thread = await open_thread(patient, self.clinic)
         while not self.is_stopping:
             await self.write_once(patient, slot, thread)
 

@@ -128,9 +128,9 @@ test('profile', async ({phone, patient, t, captureScreen}) => {
   await phone.getButton(t('common.back')).click();
   await captureScreen(
     'profile-discard',
-    phone.getText(t('myPage.discard.title')),
+    phone.getText(t('common.discard.title')),
   );
-  await phone.getButton(t('myPage.discard.dismiss')).click();
+  await phone.getButton(t('common.discard.keep')).click();
   await phone.getButton(t('myPage.profile.save')).click();
   await getRow(phone, t('myPage.profile.title')).click();
   await captureScreen(

@@ -24,12 +24,6 @@ export const en = {
     save: 'Save',
     saved: 'Profile saved',
   },
-  discard: {
-    title: 'Discard your changes?',
-    message: 'What you edited has not been saved.',
-    confirm: 'Discard changes',
-    dismiss: 'Keep editing',
-  },
   verify: {
     notice: 'Verify your e-mail so that clinics can share records with you',
     pendingNotice: 'Verify {{email}} to finish changing your e-mail',
@@ -121,12 +115,6 @@ export const ja: Japanese<typeof en> = {
     birthYearHint: 'ご本人の確認に使うため、修正は1回のみ可能です。',
     save: '保存する',
     saved: 'プロフィールを保存しました',
-  },
-  discard: {
-    title: '変更を破棄しますか？',
-    message: '編集した内容はまだ保存されていません。',
-    confirm: '破棄する',
-    dismiss: '編集を続ける',
   },
   verify: {
     notice: '施術記録を受け取るには、メールアドレスの確認が必要です',

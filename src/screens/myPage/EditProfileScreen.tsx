@@ -9,6 +9,7 @@ import {
 } from '../../components/AccountFields';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
+import {DiscardGuard} from '../../components/DiscardGuard';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
@@ -21,7 +22,6 @@ import {
   validateBirthYear,
   validateName,
 } from '../../utils/validation';
-import {DiscardChangesSheet} from './DiscardChangesSheet';
 
 export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
   const {t} = useTranslation();
@@ -41,12 +41,8 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
   });
   const {displayName, sex} = form.values;
   const birthYear = Number(normalizeDigits(form.values.birthYear));
-  const isEdited =
-    displayName !== user.displayName ||
-    birthYear !== user.birthYear ||
-    sex !== user.sex;
 
-  // Leaving must follow the render in which `DiscardChangesSheet` stops blocking it.
+  // Leaving must follow the render in which `DiscardGuard` stops blocking it.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();
@@ -109,7 +105,7 @@ export function EditProfileScreen({navigation}: ScreenProps<'EditProfile'>) {
           />
         </ListCard>
       </ScrollContent>
-      <DiscardChangesSheet hasChanges={isEdited && !isSaved} />
+      <DiscardGuard isActive={form.isEdited && !isSaved} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {navigationRef} from '../../navigation/routes';
-import {buildClinic, buildUser} from '../../testing/factories';
+import {buildClinic, buildTokyoTime, buildUser} from '../../testing/factories';
 import {fakeServer} from '../../testing/fakeServer';
 import {
   pressButton,
@@ -43,9 +43,10 @@ describe('linked clinics', () => {
 });
 
 it('counts the active coupons', async () => {
+  const validUntil = buildTokyoTime('00:00', 30);
   fakeServer.setList('GET /coupons', [
-    buildCoupon(),
-    buildCoupon({id: 'coupon-2'}),
+    {id: 'coupon-1', validUntil},
+    {id: 'coupon-2', validUntil},
   ]);
 
   await openMyPage();

@@ -59,7 +59,7 @@ describe('profile', () => {
     await fillField('Name', 'New Name');
 
     await pressButton('Back');
-    await pressButton('Discard changes');
+    await pressButton('Discard');
 
     expect(
       await screen.findByRole('button', {name: /^Edit profile, Test Patient/}),

@@ -1,12 +1,23 @@
-import {listClinicBookings} from '../src/api/generated';
-import {listSlotStates} from './support/clinics';
+import {readFile} from 'node:fs/promises';
+import {
+  cancelBooking,
+  listClinicBookings,
+  putCoupon,
+} from '../src/api/generated';
+import {buildTokyoTime, listSlotStates} from './support/clinics';
 import {expect, test} from './support/fixtures';
-import {PASSWORD, signUpTestPatient} from './support/patients';
+import {signUpTestPatient} from './support/patients';
 
 async function chooseTime(phone, clinic, time) {
   await phone.openClinic(clinic.name);
   await phone.getButton('Book').click();
   await phone.getButton(time).click();
+}
+
+async function openBooking(phone, patient, booking) {
+  await phone.launchSignedIn(patient);
+  await phone.openTab('Bookings');
+  await phone.getButton(new RegExp(booking.menuName)).click();
 }
 
 async function listBookingStatuses({client}) {
@@ -63,9 +74,7 @@ test('acceptance check 5: change booking', async ({
   clinic,
   booking,
 }) => {
-  await phone.launchSignedIn(patient);
-  await phone.openTab('Bookings');
-  await phone.getButton(new RegExp(booking.menuName)).click();
+  await openBooking(phone, patient, booking);
 
   await phone.getButton('Change').click();
   await phone.getButton('15:00').click();
@@ -82,9 +91,7 @@ test('cancelling reopens the slot', async ({
   clinic,
   booking,
 }) => {
-  await phone.launchSignedIn(patient);
-  await phone.openTab('Bookings');
-  await phone.getButton(new RegExp(booking.menuName)).click();
+  await openBooking(phone, patient, booking);
 
   await phone.getButton('Cancel').click();
   await phone.getButton('Cancel booking').click();
@@ -113,18 +120,74 @@ test('Retry after a lost response shows the same booking', async ({
   expect(await listBookingStatuses(clinic)).toEqual(['confirmed']);
 });
 
-test('a guest who signs in continues with the chosen time', async ({
+test('rebooking from a past booking takes three taps', async ({
   phone,
   patient,
   clinic,
+  booking,
 }) => {
-  await phone.launchApp();
-  await phone.getButton('Look around first').click();
-  await chooseTime(phone, clinic, '15:00');
+  await cancelBooking({client: patient.client, path: {id: booking.id}});
+  await phone.launchSignedIn(patient);
+  await phone.openTab('Bookings');
+  await phone.getText('Past').click();
 
-  await phone.getField('E-mail').fill(patient.email);
-  await phone.getField('Password').fill(PASSWORD);
-  await phone.getButton('Sign in').click();
+  await phone.getButton('Book again').click();
+  await phone.getButton('15:00').click();
+  await phone.getButton('Book this time').click();
 
-  await expect(phone.getText('15:00–15:30')).toBeVisible();
+  await expect(phone.getText("You're booked")).toBeVisible();
+  const {data} = await listClinicBookings({client: clinic.client});
+  expect(data.items[0]).toMatchObject({
+    status: 'confirmed',
+    menuId: booking.menuId,
+    staffId: booking.staffId,
+    staffPreference: 'named',
+  });
+});
+
+test('a coupon from the list is booked at the price shown', async ({
+  phone,
+  patient,
+  clinic,
+  booking,
+}) => {
+  await putCoupon({
+    client: clinic.client,
+    path: {externalId: 'coupon-1'},
+    body: {
+      userId: patient.id,
+      title: 'Welcome back',
+      discountPct: 15,
+      validUntil: buildTokyoTime('00:00', 30),
+    },
+  });
+  await phone.launchSignedIn(patient);
+  await phone.openTab('My page');
+  await phone.getButton(/^Coupons/).click();
+  await phone.getButton(/Welcome back/).click();
+  await phone.getButton('15:00').click();
+  await expect(phone.getText('¥2,805')).toBeVisible();
+
+  await phone.getButton('Book this time').click();
+
+  await expect(phone.getText("You're booked")).toBeVisible();
+  const {data} = await listClinicBookings({client: clinic.client});
+  expect(data.items.map(({totalYen}) => totalYen)).toEqual([
+    2805,
+    booking.totalYen,
+  ]);
+});
+
+test('Add to calendar opens the file of the visit', async ({
+  phone,
+  patient,
+  booking,
+}) => {
+  await openBooking(phone, patient, booking);
+  const download = phone.page.waitForEvent('download');
+
+  await phone.getButton('Add to calendar').click();
+
+  const content = await readFile(await (await download).path(), 'utf8');
+  expect(content).toContain(`UID:${booking.visitId}`);
 });

@@ -1,6 +1,8 @@
-import {bookDemoVisit, test} from './fixtures';
+import {cancelBooking, declineBooking} from '../../src/api/generated';
+import {openPicker, TIME} from './bookingSteps';
+import {bookDemoVisit, failRequests, stallRequests, test} from './fixtures';
 
-const TIME = /^\d\d:\d\d$/;
+const CREATE_BOOKING_URL = /\/bookings$/;
 
 test('clinic to result', async ({
   phone,
@@ -14,9 +16,7 @@ test('clinic to result', async ({
   await captureScreen('clinic', phone.getButton(t('clinic.book')));
   await phone.getButton(new RegExp(clinic.staff[0].name)).click();
   await captureScreen('staff', phone.getButton(TIME));
-  await phone.getButton(t('clinic.staff.book')).click();
-  const openDay = new RegExp(t('booking.picker.openCount', {count: '[6-9]'}));
-  await phone.getControl('radio', openDay).first().click();
+  await openPicker(phone, t, t('clinic.staff.book'));
   await captureScreen('picker', phone.getButton(TIME));
   await phone.getButton(TIME).first().click();
   await captureScreen('confirm', phone.getButton(t('booking.confirm.book')));
@@ -24,8 +24,47 @@ test('clinic to result', async ({
   await captureScreen('result', phone.getText(t('booking.result.confirmed')));
 });
 
-test('bookings', async ({
+test('request and its failures', async ({
   phone,
+  page,
+  patient,
+  demoClinics: [, , clinic],
+  t,
+  captureScreen,
+}) => {
+  const submitButton = phone.getButton(t('booking.confirm.request'));
+  await phone.launchSignedIn(patient);
+  await phone.openClinic(clinic.name);
+  await openPicker(phone, t);
+  await phone.getButton(TIME).first().click();
+  await page.route(CREATE_BOOKING_URL, route =>
+    route.fulfill({status: 409, json: {code: 'slot_taken'}}),
+  );
+  await submitButton.click();
+  await captureScreen(
+    'picker-slot-taken',
+    phone.getText(t('errors.codes.slot_taken')),
+  );
+  await phone.getButton(TIME).first().click();
+  await failRequests(page, CREATE_BOOKING_URL);
+  await submitButton.click();
+  await captureScreen(
+    'confirm-write-error',
+    phone.getButton(t('common.retry')),
+  );
+  await stallRequests(page, CREATE_BOOKING_URL);
+  await submitButton.click();
+  await captureScreen('confirm-writing', submitButton);
+  await page.unrouteAll();
+  await captureScreen(
+    'result-requested',
+    phone.getText(t('booking.result.requested')),
+  );
+});
+
+test('upcoming bookings', async ({
+  phone,
+  context,
   patient,
   demoClinics: [aoba, , stride],
   t,
@@ -40,14 +79,45 @@ test('bookings', async ({
     'bookings',
     phone.getText(t('bookings.statuses.requested')),
   );
-  await phone.getButton(new RegExp(aoba.name)).first().click();
+  await phone.getButton(new RegExp(aoba.menus[0].name)).first().click();
   await captureScreen(
     'booking-detail',
     phone.getButton(t('bookings.detail.cancel')),
   );
-  await phone.getButton(t('bookings.detail.cancel')).click();
+  await context.setOffline(true);
   await captureScreen(
-    'booking-cancel-sheet',
-    phone.getButton(t('bookings.cancel.keep')),
+    'booking-detail-offline',
+    phone.getText(t('common.offline')),
+  );
+  await phone.getButton(t('common.back')).click();
+  await captureScreen('bookings-offline', phone.getText(t('common.offline')));
+});
+
+test('past bookings', async ({
+  phone,
+  patient,
+  demoClinics: [aoba, , stride],
+  t,
+  captureScreen,
+}) => {
+  const cancelled = await bookDemoVisit(patient, aoba, 1);
+  await cancelBooking({client: patient.client, path: {id: cancelled.id}});
+  const declined = await bookDemoVisit(patient, stride, 2);
+  await declineBooking({client: stride.client, path: {id: declined.id}});
+  await phone.launchSignedIn(patient);
+  await phone.openTab(t('common.tabs.Bookings'));
+  await captureScreen(
+    'bookings-empty',
+    phone.getText(t('bookings.empty.upcoming.title')),
+  );
+  await phone.getText(t('bookings.past')).click();
+  await captureScreen(
+    'bookings-past',
+    phone.getButton(t('bookings.bookAgain')),
+  );
+  await phone.getButton(new RegExp(stride.name)).click();
+  await captureScreen(
+    'booking-detail-declined',
+    phone.getText(t('bookings.cancelReasons.clinic')),
   );
 });

@@ -49,8 +49,10 @@ export function useLeaveWaitlist(entryId: string) {
 }
 
 export function useAcknowledgeWaitlistEntry() {
-  const {client} = useAccount();
+  const {client, queryClient} = useAccount();
   return useMutation({
     mutationFn: (id: string) => acknowledgeWaitlistEntry({client, path: {id}}),
+    // A picker that is already on screen does not have the opened time yet.
+    onSettled: () => queryClient.invalidateQueries({queryKey: SLOTS_KEY}),
   }).mutate;
 }

@@ -8,6 +8,7 @@ from sqlalchemy.orm import with_expression
 
 from haribiyori.accounts.models import User
 from haribiyori.bookings.models import Booking, BookingStatus
+from haribiyori.chat.models import ChatThread
 from haribiyori.clinics.external_ids import get_by_external_id, upsert_by_external_id
 from haribiyori.clinics.service import lock_clinic
 from haribiyori.coupons.models import Coupon
@@ -56,7 +57,7 @@ async def get_coupon(session: AsyncSession, *, clinic_id: UUID, external_id: str
 async def require_known_patient(session: AsyncSession, *, clinic_id: UUID, user_id: UUID) -> None:
     contacts = [
         exists().where(model.clinic_id == clinic_id, model.user_id == user_id)
-        for model in (Booking, Link)
+        for model in (Booking, Link, ChatThread)
     ]
     statement = select(User.id).where(User.id == user_id, User.is_active, or_(*contacts))
     if await session.scalar(statement) is None:

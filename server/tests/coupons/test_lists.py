@@ -1,5 +1,6 @@
-from tests.support.clients import build_tokyo_time, read_json
+from tests.support.clients import build_tokyo_time
 from tests.support.coupons import list_coupon_ids, put_coupon
+from tests.support.treatment import put_link
 
 
 async def test_list_has_personal_coupon(patient, personal_coupon):
@@ -11,8 +12,7 @@ async def test_list_has_public_coupon_of_booked_clinic(patient, coupon, confirme
 
 
 async def test_list_has_public_coupon_of_linked_clinic(verified_patient, clinic, coupon):
-    chart = {"email": verified_patient.email, "birthYear": 1990}
-    read_json(await clinic.put("/links/chart-1", json=chart))
+    await put_link(clinic, verified_patient.email)
 
     assert await list_coupon_ids(verified_patient) == [coupon["id"]]
 

@@ -1,7 +1,9 @@
 import {screen} from '@testing-library/react-native';
+import {navigationRef} from '../../navigation/routes';
 import {
   buildBooking,
   buildClinic,
+  buildMenu,
   buildSlot,
   buildSlotPage,
 } from '../../testing/factories';
@@ -91,4 +93,46 @@ it('warns that a change without autoconfirm gives up the confirmed time', async 
   expect(
     await screen.findByText(/You give up your confirmed time/),
   ).toBeOnTheScreen();
+});
+
+it('shows the new price after price_changed', async () => {
+  await openConfirmScreen();
+  fakeServer.setError('POST /bookings', 409, 'price_changed');
+  fakeServer.setResponse(
+    'GET /clinics/clinic-1',
+    buildClinic({menus: [buildMenu({priceYen: 4400})]}),
+  );
+
+  await pressButton('Book this time');
+
+  expect(await screen.findByText('¥4,400')).toBeOnTheScreen();
+});
+
+it('opens the questionnaire from the result', async () => {
+  await openConfirmScreen();
+  fakeServer.setResponse('POST /bookings', buildBooking());
+  fakeServer.setHandler('GET /bookings/booking-1', () => new Promise(() => {}));
+  await pressButton('Book this time');
+
+  await pressButton('Fill in now');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'Questionnaire',
+    params: {bookingId: 'booking-1'},
+  });
+});
+
+it('does not ask for a questionnaire that was carried over', async () => {
+  await openConfirmScreen({replacedBooking: buildBooking()});
+  fakeServer.setResponse(
+    'POST /bookings/booking-1/change',
+    buildBooking({questionnaireSentAt: '2027-01-08T00:00:00Z'}),
+  );
+
+  await pressButton('Change to this time');
+
+  await screen.findByText("You're booked");
+  expect(
+    screen.queryByText('Fill in questionnaire now?'),
+  ).not.toBeOnTheScreen();
 });

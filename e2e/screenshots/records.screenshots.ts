@@ -148,3 +148,10 @@ test('records without data', async ({
   await openRecords(phone, patient, t);
   await captureScreen('records-error', phone.getText(t('common.loadFailed')));
 });
+
+test('records as a guest', async ({phone, t, captureScreen}) => {
+  await phone.launchApp();
+  await phone.getButton(t('auth.lookAround')).click();
+  await phone.openTab(t('common.tabs.Records'));
+  await captureScreen('records-guest', phone.getText(t('records.guestTitle')));
+});

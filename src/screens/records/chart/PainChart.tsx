@@ -79,6 +79,7 @@ export function PainChart({points, isDense}: Props) {
       </Column>
       <Column
         fill
+        testID="chart-plot"
         style={{height: PLOT_HEIGHT + labelHeight}}
         onLayout={event => setWidth(event.nativeEvent.layout.width)}>
         {width > 0 && (

@@ -2,7 +2,6 @@ import {
   act,
   fireEvent,
   screen,
-  userEvent,
   within,
 } from '@testing-library/react-native';
 import {Rect} from 'react-native-svg';

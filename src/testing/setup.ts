@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {focusManager, onlineManager} from '@tanstack/react-query';
 import {configure} from '@testing-library/react-native';
 import {fakeServer} from './fakeServer';
+import {fakeSocketServer} from './fakeSocket';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest'),
@@ -17,12 +18,14 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => require('./fakeSocket'));
 
 configure({asyncUtilTimeout: 15_000});
 
 beforeEach(async () => {
   await AsyncStorage.clear();
   fakeServer.resetRoutes();
+  fakeSocketServer.resetServer();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
 });

@@ -1,5 +1,112 @@
 import type {Japanese} from '../Japanese';
 
-export const en = {};
+export const en = {
+  list: {
+    emptyTitle: 'No conversations yet',
+    emptyMessage: 'Ask any clinic a question, even before your first visit.',
+    guestTitle: 'Ask before you visit',
+    guestMessage:
+      'Sign in to chat with a clinic. Your contact details stay private.',
+    ownPreview: 'You: {{text}}',
+  },
+  intro: {
+    title: 'What would you like to know?',
+    message: 'The clinic replies here. It never sees your e-mail address.',
+    starters: 'Tap a question to send it',
+  },
+  starters: {
+    effects: 'What effects can I expect?',
+    pain: 'Does acupuncture hurt?',
+    sideEffects: 'Are there any side effects?',
+    visitCount: 'How many visits will I need?',
+    family: 'Can I come with my family?',
+  },
+  emergencyNotice: 'Chat is not for emergencies. In an emergency, call 119.',
+  composer: {
+    message: 'Message',
+    send: 'Send',
+    attachPhoto: 'Attach a photo',
+    removePhoto: 'Remove the photo',
+    photoHint: 'Only this clinic will see the photo.',
+    photosDenied: 'Allow access to your photos to attach one',
+    pickerFailed: 'The photo could not be opened. Try another one.',
+  },
+  statuses: {
+    sending: 'Sending',
+    sent: 'Sent',
+    read: 'Read',
+    failed: 'Not sent',
+  },
+  messages: 'Messages',
+  you: 'You',
+  photo: 'Photo',
+  photoFrom: '{{senderName}} sent a photo',
+  unsentPhoto: 'Photo to send',
+  uploading: 'Uploading the photo',
+  textNotSent: 'Your message was not sent',
+  photoNotSent: 'Your photo was not sent',
+  retryMessage: 'Retry this message',
+  delete: 'Delete',
+  copy: 'Copy',
+  copied: 'Message copied',
+  bookVisit: 'Book a visit',
+  showOlder: 'Show earlier messages',
+  olderOffline: 'Earlier messages need a connection.',
+  showNewest: 'Go to the newest message',
+};
 
-export const ja: Japanese<typeof en> = {};
+export const ja: Japanese<typeof en> = {
+  list: {
+    emptyTitle: 'メッセージはまだありません',
+    emptyMessage: 'はじめての来院前でも、気になることを鍼灸院に相談できます。',
+    guestTitle: '来院前に相談できます',
+    guestMessage: 'ログインすると、連絡先を伝えずに鍼灸院とチャットできます。',
+    ownPreview: 'あなた：{{text}}',
+  },
+  intro: {
+    title: 'お気軽にご相談ください',
+    message:
+      '返信はこの画面に届きます。メールアドレスは鍼灸院に表示されません。',
+    starters: 'よくある質問（タップで送信）',
+  },
+  starters: {
+    effects: 'どんな効果が期待できますか？',
+    pain: '鍼は痛くないですか？',
+    sideEffects: '副作用はありますか？',
+    visitCount: '何回くらい通えばよいですか？',
+    family: '家族と一緒に伺えますか？',
+  },
+  emergencyNotice:
+    'チャットでは緊急の対応はできません。緊急時は119番に電話してください。',
+  composer: {
+    message: 'メッセージ',
+    send: '送信',
+    attachPhoto: '写真を添付',
+    removePhoto: '添付を取り消す',
+    photoHint: '写真はこの鍼灸院にだけ届きます。',
+    photosDenied: '写真へのアクセスを許可してください',
+    pickerFailed: '写真を開けませんでした。別の写真をお試しください。',
+  },
+  statuses: {
+    sending: '送信中',
+    sent: '送信済み',
+    read: '既読',
+    failed: '未送信',
+  },
+  messages: 'メッセージ一覧',
+  you: 'あなた',
+  photo: '写真',
+  photoFrom: '{{senderName}}が送信した写真',
+  unsentPhoto: '送信する写真',
+  uploading: '写真をアップロード中',
+  textNotSent: 'メッセージを送信できませんでした',
+  photoNotSent: '写真を送信できませんでした',
+  retryMessage: 'このメッセージの送信を再試行',
+  delete: '削除',
+  copy: 'コピー',
+  copied: 'メッセージをコピーしました',
+  bookVisit: 'この鍼灸院を予約',
+  showOlder: '以前のメッセージを表示',
+  olderOffline: '以前のメッセージは、接続が戻ると表示できます。',
+  showNewest: '最新のメッセージへ移動',
+};

@@ -1,0 +1,137 @@
+/** The chat queries, and the updates that socket events and acknowledgements make to them. */
+import {queryOptions} from '@tanstack/react-query';
+import type {AccountScope} from '../account/AccountScope';
+import {
+  listMessages,
+  listThreads,
+  type MessageRead,
+  type ReadReceipt,
+  type ThreadRead,
+  type ThreadUnreadCount,
+} from '../api/generated';
+import {fetchAllPages} from '../api/pagination';
+import {mergeMessages} from './messageLists';
+
+const MESSAGE_PAGE_SIZE = 50;
+
+export const chatKeys = {threads: ['threads'], messages: ['messages']};
+
+export function buildThreadsQuery({client}: AccountScope) {
+  return queryOptions({
+    queryKey: chatKeys.threads,
+    queryFn: () => fetchAllPages(query => listThreads({client, query})),
+  });
+}
+
+export async function fetchMessagePage(
+  {client}: AccountScope,
+  threadId: string,
+  beforeSequence?: number,
+): Promise<MessageRead[]> {
+  const {data} = await listMessages({
+    client,
+    path: {id: threadId},
+    query: {beforeSequence, limit: MESSAGE_PAGE_SIZE},
+  });
+  return data.items;
+}
+
+/** One page is stored for offline use: at most 400 kB, and Android reads 2 MB an entry. */
+function mergeLatestPage(
+  cachedMessages: MessageRead[] = [],
+  newMessages: MessageRead[],
+): MessageRead[] {
+  return mergeMessages(cachedMessages, newMessages).slice(0, MESSAGE_PAGE_SIZE);
+}
+
+export function buildLatestMessagesQuery(
+  account: AccountScope,
+  threadId: string,
+) {
+  return queryOptions({
+    queryKey: [...chatKeys.messages, threadId],
+    queryFn: async ({queryKey}) => {
+      const page = await fetchMessagePage(account, threadId);
+      // The cache may hold a message that arrived during the request.
+      return mergeLatestPage(account.queryClient.getQueryData(queryKey), page);
+    },
+  });
+}
+
+export function getCachedThreads({queryClient}: AccountScope): ThreadRead[] {
+  return queryClient.getQueryData(chatKeys.threads) ?? [];
+}
+
+async function refetchThreads({queryClient}: AccountScope): Promise<void> {
+  await queryClient.cancelQueries({queryKey: chatKeys.threads});
+  await queryClient.invalidateQueries({queryKey: chatKeys.threads});
+}
+
+function updateThread(
+  account: AccountScope,
+  threadId: string,
+  getChanges: (thread: ThreadRead) => Partial<ThreadRead>,
+): void {
+  const {queryClient} = account;
+  const threads = getCachedThreads(account);
+  const isCached = threads.some(thread => thread.id === threadId);
+  if (isCached) {
+    queryClient.setQueryData(
+      chatKeys.threads,
+      threads.map(thread =>
+        thread.id === threadId ? {...thread, ...getChanges(thread)} : thread,
+      ),
+    );
+  }
+  // A response in flight may predate the update, and would undo it.
+  if (!isCached || queryClient.isFetching({queryKey: chatKeys.threads})) {
+    refetchThreads(account);
+  }
+}
+
+export function cacheThread(account: AccountScope, thread: ThreadRead): void {
+  const threads = getCachedThreads(account);
+  if (!threads.some(({id}) => id === thread.id)) {
+    account.queryClient.setQueryData(chatKeys.threads, [thread, ...threads]);
+  }
+}
+
+export function cacheMessage(
+  account: AccountScope,
+  message: MessageRead,
+): void {
+  const {queryClient} = account;
+  const query = buildLatestMessagesQuery(account, message.threadId);
+  const cachedMessages = queryClient.getQueryData(query.queryKey);
+  queryClient.setQueryData(
+    query.queryKey,
+    mergeLatestPage(cachedMessages, [message]),
+  );
+  const hasGap = message.sequence > (cachedMessages?.[0]?.sequence ?? 0) + 1;
+  if (hasGap) {
+    queryClient
+      .cancelQueries({queryKey: query.queryKey})
+      .then(() => queryClient.prefetchQuery(query));
+  }
+  updateThread(account, message.threadId, ({lastMessage}) =>
+    message.sequence > (lastMessage?.sequence ?? 0)
+      ? {lastMessage: message, lastMessageAt: message.sentAt}
+      : {},
+  );
+}
+
+export function cacheReadReceipt(
+  account: AccountScope,
+  {threadId, sequence}: ReadReceipt,
+): void {
+  updateThread(account, threadId, thread => ({
+    clinicReadSequence: Math.max(thread.clinicReadSequence, sequence),
+  }));
+}
+
+export function cacheUnreadCount(
+  account: AccountScope,
+  {threadId, unreadCount}: ThreadUnreadCount,
+): void {
+  updateThread(account, threadId, () => ({unreadCount}));
+}

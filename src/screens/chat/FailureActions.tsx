@@ -1,0 +1,54 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useTranslation} from 'react-i18next';
+import {AppText} from '../../components/AppText';
+import {IconLabel} from '../../components/IconLabel';
+import {Column, Row} from '../../components/Layout';
+import {TextButton} from '../../components/TextButton';
+import {useIsOnline} from '../../hooks/useIsOnline';
+import type {OutboxMessage} from '../../realtime/Outbox';
+import {useChatServices} from '../../realtime/useChatServices';
+import {hideToast} from '../../utils/toasts';
+
+export function FailureActions({message}: {message: OutboxMessage}) {
+  const {t} = useTranslation();
+  const {outbox} = useChatServices();
+  const isOnline = useIsOnline();
+
+  function retryMessage() {
+    hideToast();
+    outbox.retryMessage(message);
+  }
+
+  function deleteMessage() {
+    hideToast();
+    outbox.deleteMessage(message);
+  }
+
+  return (
+    <Column align="flex-end">
+      <Row wrap gap={12} justify="flex-end">
+        <IconLabel bold icon={CircleAlert} color="error">
+          {t('chat.statuses.failed')}
+        </IconLabel>
+        {!message.refusalReason && (
+          <TextButton
+            label={t('common.retry')}
+            aria-label={t('chat.retryMessage')}
+            disabled={!isOnline}
+            onPress={retryMessage}
+          />
+        )}
+        <TextButton
+          label={t('chat.delete')}
+          color="text"
+          onPress={deleteMessage}
+        />
+      </Row>
+      {message.refusalReason && (
+        <AppText variant="caption" color="error">
+          {message.refusalReason}
+        </AppText>
+      )}
+    </Column>
+  );
+}

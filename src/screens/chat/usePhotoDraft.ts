@@ -1,0 +1,71 @@
+import {useTranslation} from 'react-i18next';
+import {Linking} from 'react-native';
+import {v4 as createUuid} from 'uuid';
+import {useAccount} from '../../context/AccountContext';
+import {useDevice} from '../../context/DeviceContext';
+import type {PickedPhoto} from '../../device/DeviceServices';
+import {useDraft} from '../../hooks/useDraft';
+import type {DraftPhoto} from '../../realtime/Outbox';
+import {showStorageErrorToast, showToast} from '../../utils/toasts';
+
+const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+
+/** The photo that is attached in the composer and not yet sent. */
+export function usePhotoDraft(clinicId: string) {
+  const {t} = useTranslation();
+  const account = useAccount();
+  const {files, photoPicker} = useDevice();
+  const {draft, saveDraft, deleteDraft} = useDraft<DraftPhoto>(
+    `chat/photo/${clinicId}`,
+  );
+
+  function deletePhoto() {
+    if (draft) {
+      deleteDraft();
+      files.deletePath(draft.path);
+    }
+  }
+
+  async function savePhoto({uri, mimeType, width, height}: PickedPhoto) {
+    // The system deletes the picker's temporary file at any time.
+    const path = account.files.getDraftPath(`chat/${createUuid()}`);
+    await files.copyFile(uri, path);
+    deletePhoto();
+    saveDraft({path, mimeType, width, height});
+  }
+
+  async function pickPhoto() {
+    const result = await photoPicker.pickPhoto();
+    switch (result.status) {
+      case 'picked':
+        return result.photo.byteCount > MAX_PHOTO_BYTES
+          ? showToast({
+              type: 'error',
+              title: t('errors.codes.payload_too_large'),
+            })
+          : savePhoto(result.photo).catch(showStorageErrorToast);
+      case 'denied':
+        return showToast({
+          type: 'warning',
+          title: t('chat.composer.photosDenied'),
+          action: {
+            label: t('common.openSettings'),
+            onPress: () => Linking.openSettings(),
+          },
+        });
+      case 'failed':
+        return showToast({
+          type: 'error',
+          title: t('chat.composer.pickerFailed'),
+        });
+    }
+  }
+
+  return {
+    photo: draft,
+    pickPhoto,
+    deletePhoto,
+    /** Empties the draft and keeps the file, which the outbox now owns. */
+    releasePhoto: deleteDraft,
+  };
+}

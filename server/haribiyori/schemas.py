@@ -12,6 +12,7 @@ from pydantic import (
     ConfigDict,
     Field,
     StringConstraints,
+    WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 
@@ -59,6 +60,8 @@ Label = Annotated[
         strip_whitespace=True, min_length=1, max_length=100, pattern=SINGLE_LINE_PATTERN
     ),
 ]
+# For ids in the most frequent responses: a `UUID` object is slow to serialize.
+UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 PainScore = Annotated[int, Field(ge=0, le=10, strict=True)]
 Minutes = Annotated[int, Field(ge=5, le=480)]

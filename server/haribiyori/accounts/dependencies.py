@@ -9,10 +9,9 @@ from haribiyori.dependencies import AppResources, Session
 from haribiyori.errors import UnauthorizedError
 from haribiyori.settings import get_settings
 
-PatientCredentials = Annotated[
-    HTTPAuthorizationCredentials | None,
-    Depends(HTTPBearer(scheme_name="AccessToken", auto_error=False)),
-]
+ACCESS_TOKEN_SCHEME = HTTPBearer(scheme_name="AccessToken", auto_error=False)
+
+PatientCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(ACCESS_TOKEN_SCHEME)]
 
 
 async def get_current_sign_in(session: Session, credentials: PatientCredentials) -> SignIn:

@@ -3,17 +3,26 @@ from typing import Annotated
 from uuid import UUID
 
 import typer
+from pydantic import TypeAdapter, ValidationError
 
 from haribiyori.clinics import administration
 from haribiyori.jobs import run_transaction
+from haribiyori.schemas import Label
 
 commands = typer.Typer()
 
 ClinicIdOption = Annotated[UUID, typer.Option(help="The clinicId that create-clinic printed.")]
 
 
+def parse_clinic_name(value: str) -> str:
+    try:
+        return TypeAdapter(Label).validate_python(value)
+    except ValidationError as error:
+        raise typer.BadParameter("must be one line of 1 to 100 characters") from error
+
+
 @commands.command()
-def create_clinic(name: Annotated[str, typer.Option()]) -> None:
+def create_clinic(name: Annotated[str, typer.Option(callback=parse_clinic_name)]) -> None:
     """Create a clinic and print its id and API key. The key is not shown again."""
     credentials = run_transaction(partial(administration.create_clinic, name=name))
     typer.echo(credentials.model_dump_json(by_alias=True))

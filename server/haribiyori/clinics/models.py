@@ -80,6 +80,7 @@ class Clinic(Base):
     __table_args__ = (
         Index(None, "area", "id", postgresql_where=text("is_listed")),
         Index(None, "location", postgresql_using="gist", postgresql_where=text("is_listed")),
+        Index(None, "time_zone"),
         Index("ix_clinic_search_characters", text(SEARCH_CHARACTERS_SQL), postgresql_using="gin"),
     )
 

@@ -1,22 +1,20 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Request
 
 from haribiyori.clinics import search, service
 from haribiyori.clinics.schemas import ClinicCard, ClinicRead, SearchParameters
 from haribiyori.dependencies import ReadConnection, Session
 from haribiyori.pagination import Page
+from haribiyori.query_strings import describe_query_string, parse_query_string
 
 router = APIRouter()
 
 
-@router.get("/clinics")
-async def search_clinics(
-    connection: ReadConnection, query: Annotated[SearchParameters, Query()]
-) -> Page[ClinicCard]:
+@router.get("/clinics", openapi_extra={"parameters": describe_query_string(SearchParameters)})
+async def search_clinics(connection: ReadConnection, request: Request) -> Page[ClinicCard]:
     """Ordered by distance when `lat` and `lng` are given, otherwise by area name."""
-    return await search.search_clinics(connection, query)
+    return await search.search_clinics(connection, parse_query_string(request, SearchParameters))
 
 
 @router.get("/clinics/{id}")

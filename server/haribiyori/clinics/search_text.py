@@ -14,10 +14,10 @@ def build_search_text(terms: Iterable[str]) -> str:
     return normalize_search_text(" ".join(dict.fromkeys(terms)))
 
 
-def escape_like_wildcards(text: str) -> str:
-    return text.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
+def split_search_words(query: str) -> list[str]:
+    return normalize_search_text(query).split()
 
 
-def build_like_patterns(query: str) -> list[str]:
-    """Return one LIKE pattern for each word of `query`."""
-    return [f"%{escape_like_wildcards(word)}%" for word in normalize_search_text(query).split()]
+def build_like_pattern(word: str) -> str:
+    escaped_word = word.replace("\\", "\\\\").replace("%", "\\%").replace("_", "\\_")
+    return f"%{escaped_word}%"

@@ -32,18 +32,36 @@ VISIBLE_DAY_COUNT = 14
 
 NOW = bindparam("now", type_=DateTime(timezone=True))
 ONE_MINUTE = literal_column("interval '1 minute'", Interval)
-CLINIC_TODAY = cast(func.timezone(Clinic.time_zone, NOW), Date)
 HAS_FEMALE_PRACTITIONER = Slot.staff_id == any_(Clinic.female_staff_ids)
 
 
-def build_day_start(local_date: SQLColumnExpression[date]) -> ColumnElement[datetime]:
-    return func.timezone(Clinic.time_zone, cast(local_date, DateTime))
+def build_today(time_zone: SQLColumnExpression[str]) -> ColumnElement[date]:
+    return cast(func.timezone(time_zone, NOW), Date)
 
 
-def match_local_date(local_date: SQLColumnExpression[date]) -> ColumnElement[bool]:
-    """Match slots that start on `local_date` in the clinic's time zone."""
+CLINIC_TODAY = build_today(Clinic.time_zone)
+
+
+def build_day_start(
+    local_date: SQLColumnExpression[date], time_zone: SQLColumnExpression[str] = Clinic.time_zone
+) -> ColumnElement[datetime]:
+    return func.timezone(time_zone, cast(local_date, DateTime))
+
+
+def match_local_date(
+    local_date: SQLColumnExpression[date], time_zone: SQLColumnExpression[str] = Clinic.time_zone
+) -> ColumnElement[bool]:
+    """Match slots that start on `local_date` in `time_zone`."""
     return and_(
-        Slot.start >= build_day_start(local_date), Slot.start < build_day_start(local_date + 1)
+        Slot.start >= build_day_start(local_date, time_zone),
+        Slot.start < build_day_start(local_date + 1, time_zone),
+    )
+
+
+def match_visible_start(time_zone: SQLColumnExpression[str]) -> ColumnElement[bool]:
+    return and_(
+        Slot.start >= NOW + MIN_LEAD_TIME,
+        Slot.start < build_day_start(build_today(time_zone) + VISIBLE_DAY_COUNT, time_zone),
     )
 
 
@@ -77,8 +95,7 @@ def match_bookable_start(
     return and_(
         Slot.clinic_id == Clinic.id,
         match_open_slot(Slot, released_slot_ids),
-        Slot.start >= NOW + MIN_LEAD_TIME,
-        Slot.start < build_day_start(CLINIC_TODAY + VISIBLE_DAY_COUNT),
+        match_visible_start(Clinic.time_zone),
         or_(
             Slot.end >= visit_end,
             open_ranges.bool_op("@>")(func.tstzrange(Slot.start, visit_end)),

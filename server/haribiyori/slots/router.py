@@ -1,29 +1,32 @@
-from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Request
 
-from haribiyori.accounts.dependencies import PatientCredentials, get_current_user
+from haribiyori.accounts.dependencies import ACCESS_TOKEN_SCHEME, get_current_user
 from haribiyori.bookings.queries import get_patient_booking
-from haribiyori.dependencies import AppResources, ReadConnection
+from haribiyori.dependencies import get_resources
+from haribiyori.query_strings import describe_query_string, parse_query_string
 from haribiyori.slots import service
 from haribiyori.slots.schemas import OpenSlotPage, OpenSlotParameters
 
 router = APIRouter()
 
 
-# The empty security requirement tells OpenAPI that the token is optional.
-@router.get("/clinics/{id}/slots", openapi_extra={"security": [{}]})
-async def list_open_slots(
-    connection: ReadConnection,
-    resources: AppResources,
-    credentials: PatientCredentials,
-    id: UUID,
-    query: Annotated[OpenSlotParameters, Query()],
-) -> OpenSlotPage:
+@router.get(
+    "/clinics/{id}/slots",
+    openapi_extra={
+        "parameters": describe_query_string(OpenSlotParameters),
+        # The empty requirement makes the token optional.
+        "security": [{ACCESS_TOKEN_SCHEME.scheme_name: []}, {}],
+    },
+)
+async def list_open_slots(request: Request, id: UUID) -> OpenSlotPage:
     """`excludeBookingId` needs its owner's token, and counts that booking's slots as open."""
+    query = parse_query_string(request, OpenSlotParameters)
+    resources = await get_resources(request)
     if query.exclude_booking_id:
         async with resources.open_transaction() as session:
-            user = await get_current_user(session, credentials)
+            user = await get_current_user(session, await ACCESS_TOKEN_SCHEME(request))
             await get_patient_booking(session, user_id=user.id, booking_id=query.exclude_booking_id)
-    return await service.list_open_slots(connection, clinic_id=id, query=query)
+    async with resources.autocommit_engine.connect() as connection:
+        return await service.list_open_slots(connection, clinic_id=id, query=query)

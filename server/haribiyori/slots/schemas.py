@@ -3,9 +3,10 @@ from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import Field, field_validator
+from typing_extensions import TypedDict
 
-from haribiyori.pagination import Page, PageParameters
-from haribiyori.schemas import Label, Minutes, Schema, Timestamp
+from haribiyori.pagination import PageParameters
+from haribiyori.schemas import Label, Minutes, Schema, Timestamp, UuidText
 from haribiyori.slots.models import SlotState
 
 MAX_BATCH_SIZE = 5000
@@ -50,11 +51,14 @@ class OpenSlotParameters(Schema):
     exclude_booking_id: UUID | None = None
 
 
-class OpenSlot(Schema):
-    id: UUID
-    staff_id: UUID | None
+# A response holds hundreds of these, and a dictionary costs a fraction of a model.
+class OpenSlot(TypedDict):
+    id: UuidText
+    staffId: UuidText | None
     start: datetime
 
 
-class OpenSlotPage(Page[OpenSlot]):
+class OpenSlotPage(Schema):
+    items: list[OpenSlot]
+    next_cursor: str | None
     today: date = Field(description="The first of the 14 days, in the clinic's time zone.")

@@ -4,7 +4,7 @@ from functools import cache
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, bindparam, select
+from sqlalchemy import Integer, Select, Text, bindparam, select
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -34,7 +34,7 @@ def build_open_slots_statement(
         bindparam("menu_minutes", type_=Integer),
         released_slot_ids=SELECT_RELEASED_SLOT_IDS if has_excluded_booking else None,
     )
-    statement = select(Slot.id, Slot.staff_id, Slot.start).where(
+    statement = select(Slot.id.cast(Text), Slot.staff_id.cast(Text), Slot.start).where(
         Clinic.id == bindparam("clinic_id"), is_bookable
     )
     if has_staff:

@@ -110,6 +110,7 @@ def upgrade() -> None:
         unique=False,
         postgresql_using="gin",
     )
+    op.create_index(op.f("ix_clinic_time_zone"), "clinic", ["time_zone"], unique=False)
     op.create_table(
         "user_account",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -881,6 +882,7 @@ def downgrade() -> None:
         postgresql_where=sa.text("NOT is_active"),
     )
     op.drop_table("user_account")
+    op.drop_index(op.f("ix_clinic_time_zone"), table_name="clinic")
     op.drop_index("ix_clinic_search_characters", table_name="clinic", postgresql_using="gin")
     op.drop_index(
         op.f("ix_clinic_location"),

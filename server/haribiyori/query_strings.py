@@ -1,0 +1,33 @@
+"""Query strings of the most requested routes.
+
+FastAPI's `Query()` inspects every field's annotation on each request, which makes it ten times
+slower than the validation itself.
+"""
+
+from typing import Any, TypeVar
+
+from fastapi import Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.openapi.constants import REF_TEMPLATE
+from pydantic import ValidationError
+
+from haribiyori.schemas import Schema
+
+Parameters = TypeVar("Parameters", bound=Schema)
+
+
+def parse_query_string(request: Request, schema: type[Parameters]) -> Parameters:
+    try:
+        return schema.model_validate(dict(request.query_params.items()))
+    except ValidationError as error:
+        issues = [{**issue, "loc": ("query", *issue["loc"])} for issue in error.errors()]
+        raise RequestValidationError(issues) from error
+
+
+def describe_query_string(schema: type[Schema]) -> list[dict[str, Any]]:
+    """Build the OpenAPI `parameters` for `schema`, whose fields must all be optional."""
+    properties = schema.model_json_schema(ref_template=REF_TEMPLATE)["properties"]
+    return [
+        {"name": name, "in": "query", "required": False, "schema": field_schema}
+        for name, field_schema in properties.items()
+    ]

@@ -5,7 +5,9 @@ const DEVELOPMENT_API_PORT = 8000;
 /** babel.config.js replaces it with HARIBIYORI_API_URL in a release bundle. */
 declare const __RELEASE_API_URL__: string;
 
-type SourceCodeModule = TurboModule & {getConstants(): {scriptURL: string}};
+interface SourceCodeModule extends TurboModule {
+  getConstants(): {scriptURL: string};
+}
 
 /** The development server runs on Metro's computer, whose address differs for each device. */
 function getDevelopmentApiUrl(): string {

@@ -1,6 +1,6 @@
 import Download from 'lucide-react-native/icons/download';
 import {useTranslation} from 'react-i18next';
-import {DownloadError} from '../../account/AccountFiles';
+import {DownloadError} from '../../api/errors';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';

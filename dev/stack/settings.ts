@@ -47,6 +47,7 @@ export function buildServerSettings({
     SMTP_URL: `smtp://127.0.0.1:${ports.smtp}`,
     MAIL_SENDER: 'Haribiyori <no-reply@example.com>',
     MEDIA_STORE_URL: pathToFileURL(path.join(dataDirectory, 'media')).href,
+    LOG_LEVEL: process.env.LOG_LEVEL ?? 'warning',
     CORS_ORIGINS: JSON.stringify(
       ['localhost', '127.0.0.1'].map(host => `http://${host}:${ports.preview}`),
     ),

@@ -82,7 +82,6 @@ export class TestStack {
       ...process.env,
       ...this.settings,
       AUTH_RATE_LIMIT: '10000/minute',
-      LOG_LEVEL: 'warning',
     };
     this.processes.push(
       spawn(executable, commandArguments, {

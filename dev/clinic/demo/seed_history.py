@@ -11,6 +11,7 @@ from uuid import UUID, uuid4
 from pydantic import AwareDatetime
 from sqlalchemy.ext.asyncio import AsyncSession
 
+import haribiyori.models  # noqa: F401
 from haribiyori.accounts.models import User
 from haribiyori.bookings.models import Booking, BookingStatus, StaffPreference
 from haribiyori.clinics.external_ids import get_by_external_id

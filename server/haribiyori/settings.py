@@ -58,6 +58,8 @@ class Settings(BaseSettings):
     export_rate_limit: RateLimit = "5/hour"
     database_pool_size: int = Field(default=10, ge=1)
     mail_sender: str | None = None
+    # obstore ignores this variable once it is given other client options.
+    aws_allow_http: bool = False
     cors_origins: list[str] = []
     log_level: LogLevel = "info"
 

@@ -17,6 +17,7 @@ from haribiyori.errors import InvalidRequestError
 from haribiyori.schemas import Schema, Text, Timestamp
 
 Item = TypeVar("Item", bound=Schema)
+PageItem = TypeVar("PageItem")
 
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     UUID: TypeAdapter(UUID),
@@ -28,8 +29,8 @@ CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
 }
 
 
-class Page(Schema, Generic[Item]):
-    items: list[Item]
+class Page(Schema, Generic[PageItem]):
+    items: list[PageItem]
     next_cursor: str | None
 
 

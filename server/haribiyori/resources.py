@@ -17,6 +17,7 @@ from haribiyori.realtime.server import create_socket_server
 @dataclass(frozen=True)
 class Resources:
     engine: AsyncEngine
+    # For the most frequent public reads: no BEGIN, no COMMIT and no ORM identity map.
     autocommit_engine: AsyncEngine
     rate_limiter: RateLimiter
     socket_server: socketio.AsyncServer

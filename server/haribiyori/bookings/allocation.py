@@ -6,14 +6,24 @@ from datetime import datetime
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, delete, select
+from sqlalchemy import Uuid, and_, any_, bindparam, delete, select
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.bookings.models import Booking, BookingSlot, BookingStatus, StaffPreference
 from haribiyori.clinics.models import Clinic
 from haribiyori.slots.errors import SlotTakenError
-from haribiyori.slots.locking import lock_slots
+from haribiyori.slots.locking import LOCK_SLOTS, lock_slots
 from haribiyori.slots.models import Slot, SlotState
+
+LOCK_CANDIDATE_SLOTS = LOCK_SLOTS.where(
+    and_(
+        Slot.clinic_id == bindparam("clinic_id"),
+        Slot.start >= bindparam("start"),
+        Slot.start < bindparam("end"),
+    )
+    | (Slot.id == any_(bindparam("extra_slot_ids", type_=ARRAY(Uuid))))
+)
 
 
 @dataclass(frozen=True)
@@ -37,8 +47,17 @@ class RequestedTime:
                 return True
 
 
-def match_candidate_slots(time: RequestedTime) -> ColumnElement[bool]:
-    return and_(Slot.clinic_id == time.clinic.id, Slot.start >= time.start, Slot.start < time.end)
+async def lock_candidate_slots(
+    session: AsyncSession, time: RequestedTime, *, extra_slot_ids: Sequence[UUID] = ()
+) -> Sequence[Slot]:
+    """Lock the slots that start during `time`, together with `extra_slot_ids`."""
+    parameters = {
+        "clinic_id": time.clinic.id,
+        "start": time.start,
+        "end": time.end,
+        "extra_slot_ids": extra_slot_ids,
+    }
+    return (await session.scalars(LOCK_CANDIDATE_SLOTS, parameters)).all()
 
 
 def find_consecutive_slots(

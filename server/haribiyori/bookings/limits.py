@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.bookings.allocation import RequestedTime
@@ -13,16 +13,15 @@ from haribiyori.bookings.queries import match_upcoming_booking
 MAX_UPCOMING_BOOKING_COUNT = 20
 MAX_REQUEST_COUNT_PER_CLINIC = 3
 
+SELECT_UPCOMING_BOOKINGS = select(
+    Booking.id, Booking.clinic_id, Booking.status, Booking.start, Booking.end
+).where(Booking.user_id == bindparam("user_id"), match_upcoming_booking())
+
 
 async def enforce_patient_limits(
     session: AsyncSession, *, user_id: UUID, time: RequestedTime
 ) -> None:
-    result = await session.execute(
-        select(Booking.id, Booking.clinic_id, Booking.status, Booking.start, Booking.end).where(
-            Booking.user_id == user_id, match_upcoming_booking()
-        )
-    )
-    bookings = result.all()
+    bookings = (await session.execute(SELECT_UPCOMING_BOOKINGS, {"user_id": user_id})).all()
     for booking in bookings:
         if booking.start < time.end and time.start < booking.end:
             raise BookingOverlapError(f"The time overlaps booking {booking.id}")

@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, bindparam, select
+from sqlalchemy import ColumnElement, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
@@ -24,7 +24,8 @@ SELECT_BOOKING_BY_ID = SELECT_BOOKINGS.where(
 
 
 def match_upcoming_booking() -> ColumnElement[bool]:
-    return Booking.status.in_(ACTIVE_STATUSES) & (Booking.end > get_now())
+    is_active = or_(*(Booking.status == status for status in ACTIVE_STATUSES))
+    return is_active & (Booking.end > bindparam(None, callable_=get_now))
 
 
 async def get_booking(session: AsyncSession, booking_id: UUID) -> Booking:

@@ -12,7 +12,7 @@ from haribiyori.bookings.allocation import (
     RequestedTime,
     choose_slots,
     list_occupied_slot_ids,
-    match_candidate_slots,
+    lock_candidate_slots,
     occupy_slots,
 )
 from haribiyori.bookings.errors import (
@@ -32,7 +32,7 @@ from haribiyori.bookings.notices import notify_clinic
 from haribiyori.bookings.queries import get_booking, get_patient_booking
 from haribiyori.bookings.schemas import BookingRequest
 from haribiyori.bookings.transitions import cancel_bookings, require_not_started, require_status
-from haribiyori.clinics.models import Clinic, Menu
+from haribiyori.clinics.models import Clinic, Menu, Staff
 from haribiyori.clock import get_now
 from haribiyori.coupons.errors import CouponUnavailableError
 from haribiyori.coupons.redemption import apply_coupon
@@ -42,7 +42,6 @@ from haribiyori.hashing import compute_keyed_hash
 from haribiyori.questionnaires.models import Questionnaire
 from haribiyori.slots.availability import MIN_LEAD_TIME
 from haribiyori.slots.errors import SlotTakenError
-from haribiyori.slots.locking import lock_slots
 from haribiyori.slots.models import Slot
 
 SELECT_BOOKING_BY_KEY = select(Booking.id, Booking.request_hash).where(
@@ -103,14 +102,14 @@ async def allocate_slots(
 ) -> list[Slot]:
     """Lock and choose the slots for `time`, after cancelling `replaced_booking`."""
     if replaced_booking is None:
-        return choose_slots(time, await lock_slots(session, match_candidate_slots(time)))
+        return choose_slots(time, await lock_candidate_slots(session, time))
 
     require_status(replaced_booking, *ACTIVE_STATUSES)
     require_not_started(replaced_booking)
     if replaced_booking.clinic_id != time.clinic.id:
         raise InvalidRequestError({"slotId": "The slot belongs to another clinic than the booking"})
     replaced_slot_ids = await list_occupied_slot_ids(session, replaced_booking.id)
-    slots = await lock_slots(session, match_candidate_slots(time) | Slot.id.in_(replaced_slot_ids))
+    slots = await lock_candidate_slots(session, time, extra_slot_ids=replaced_slot_ids)
     await cancel_bookings(session, [replaced_booking], CancelReason.CHANGED)
     return choose_slots(time, slots)
 
@@ -140,7 +139,7 @@ async def create_booking(
     idempotency_key: UUID,
     replaced_booking_id: UUID | None = None,
 ) -> Booking:
-    await lock_active_user(session, user_id)
+    user = await lock_active_user(session, user_id)
     request_hash = compute_keyed_hash(replaced_booking_id, request.model_dump_json())
     repeated_booking = await find_repeated_booking(
         session, user_id=user_id, idempotency_key=idempotency_key, request_hash=request_hash
@@ -158,11 +157,11 @@ async def create_booking(
     await enforce_patient_limits(session, user_id=user_id, time=time)
 
     booking = Booking(
-        id=uuid4(),
         visit_id=uuid4(),
-        user_id=user_id,
-        clinic_id=time.clinic.id,
-        staff_id=slots[0].staff_id,
+        patient=user,
+        clinic=time.clinic,
+        staff=await session.get(Staff, slots[0].staff_id) if slots[0].staff_id else None,
+        questionnaire=replaced_booking.questionnaire if replaced_booking else None,
         staff_preference=request.staff_preference,
         slot_id=slots[0].id,
         start=time.start,
@@ -170,7 +169,6 @@ async def create_booking(
         menu_id=menu.id,
         menu_name=menu.name,
         price_yen=menu.price_yen,
-        discount_yen=0,
         note=request.note or "",
         status=BookingStatus.CONFIRMED if time.clinic.auto_confirm else BookingStatus.REQUESTED,
         idempotency_key=idempotency_key,
@@ -178,6 +176,7 @@ async def create_booking(
     )
     session.add(booking)
     occupy_slots(session, booking, slots)
+    await session.flush()
     if request.coupon_id:
         await apply_coupon(session, booking=booking, coupon_id=request.coupon_id)
     if replaced_booking:
@@ -189,4 +188,4 @@ async def create_booking(
             f"totalYen is {booking.total_yen}; expectedTotalYen is {request.expected_total_yen}"
         )
     notify_clinic(session, booking, EventType.BOOKING_CREATED)
-    return await get_booking(session, booking.id)
+    return booking

@@ -4,7 +4,7 @@ from fastapi import APIRouter, Request
 
 from haribiyori.clinics import search, service
 from haribiyori.clinics.schemas import ClinicCard, ClinicRead, SearchParameters
-from haribiyori.dependencies import ReadConnection, Session
+from haribiyori.dependencies import Session, get_resources
 from haribiyori.pagination import Page
 from haribiyori.query_strings import describe_query_string, parse_query_string
 
@@ -12,9 +12,12 @@ router = APIRouter()
 
 
 @router.get("/clinics", openapi_extra={"parameters": describe_query_string(SearchParameters)})
-async def search_clinics(connection: ReadConnection, request: Request) -> Page[ClinicCard]:
+async def search_clinics(request: Request) -> Page[ClinicCard]:
     """Ordered by distance when `lat` and `lng` are given, otherwise by area name."""
-    return await search.search_clinics(connection, parse_query_string(request, SearchParameters))
+    query = parse_query_string(request, SearchParameters)
+    resources = await get_resources(request)
+    async with resources.autocommit_engine.connect() as connection:
+        return await search.search_clinics(connection, query)
 
 
 @router.get("/clinics/{id}")

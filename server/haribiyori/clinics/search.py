@@ -1,11 +1,9 @@
 """Clinic search."""
 
 import math
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from haribiyori.clinics.schemas import ClinicCard, SearchParameters
@@ -19,7 +17,7 @@ from haribiyori.slots.sparse_days import find_clinics_of_sparse_day
 EARTH_RADIUS_METERS = 6_371_000
 CANDIDATE_COUNT_PER_CARD = 10
 
-SearchRow = Row[*tuple[Any, ...]]
+SearchRow = dict[str, Any]
 ClinicCardPage = Page[ClinicCard]
 
 
@@ -57,7 +55,7 @@ def build_parameters(query: SearchParameters) -> dict[str, object]:
 
 async def fetch_search_rows(
     connection: AsyncConnection, query: SearchParameters, clinic_ids: list[UUID] | None
-) -> Sequence[SearchRow]:
+) -> list[SearchRow]:
     """Fetch the rows of the page, and one more if a next page exists.
 
     The first clinics in sort order usually fill the page. When they do not, matches are rare or
@@ -66,8 +64,10 @@ async def fetch_search_rows(
     filters = get_filters(query)
     parameters = build_parameters(query)
 
-    async def fetch_rows(source: CandidateSource) -> Sequence[SearchRow]:
-        return (await connection.execute(build_search_statement(filters, source), parameters)).all()
+    async def fetch_rows(source: CandidateSource) -> list[SearchRow]:
+        result = await connection.execute(build_search_statement(filters, source), parameters)
+        column_names = list(result.keys())
+        return [dict(zip(column_names, row, strict=True)) for row in result.all()]
 
     if clinic_ids is None:
         rows = await fetch_rows(CandidateSource.FIRST_IN_ORDER)
@@ -85,13 +85,6 @@ def convert_chord_to_meters(chord_length: float) -> int:
     return round(2 * EARTH_RADIUS_METERS * math.asin(min(1, chord_length / 2)))
 
 
-def build_card(row: SearchRow, *, has_position: bool) -> dict[str, Any]:
-    card = row._asdict()
-    card["thumbnail_url"] = card["photo_id"] and build_thumbnail_url(card["photo_id"])
-    card["distance_meters"] = convert_chord_to_meters(card["sort_key"]) if has_position else None
-    return card
-
-
 async def search_clinics(
     connection: AsyncConnection, query: SearchParameters, *, clinic_ids: list[UUID] | None = None
 ) -> Page[ClinicCard]:
@@ -99,6 +92,9 @@ async def search_clinics(
     next_cursor = None
     if len(rows) > query.limit:
         rows = rows[: query.limit]
-        next_cursor = encode_cursor([rows[-1].sort_key, rows[-1].id])
-    cards = [build_card(row, has_position=query.lat is not None) for row in rows]
-    return ClinicCardPage.model_validate({"items": cards, "next_cursor": next_cursor})
+        next_cursor = encode_cursor([rows[-1]["sortKey"], rows[-1]["id"]])
+    has_position = query.lat is not None
+    for row in rows:
+        row["thumbnailUrl"] = row["photoId"] and build_thumbnail_url(row["photoId"])
+        row["distanceMeters"] = convert_chord_to_meters(row["sortKey"]) if has_position else None
+    return ClinicCardPage.model_validate({"items": rows, "nextCursor": next_cursor})

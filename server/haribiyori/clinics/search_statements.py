@@ -10,10 +10,12 @@ from sqlalchemy import (
     Float,
     Integer,
     Select,
+    SQLColumnExpression,
     Subquery,
     Text,
     Uuid,
     all_,
+    and_,
     any_,
     bindparam,
     literal_column,
@@ -33,6 +35,11 @@ from haribiyori.slots.availability import (
 )
 from haribiyori.slots.models import Slot
 
+# How far FIRST_IN_ORDER reads, for each row of the page.
+MAX_CANDIDATES_PER_ROW = 40
+MAX_SLOT_LOOKUPS_PER_ROW = 5
+
+ROW_LIMIT = bindparam("row_limit", type_=Integer)
 AVAILABLE_DATE = bindparam("available_date", type_=Date)
 HAS_FEMALE_STAFF = Clinic.female_staff_ids != literal_column("'{}'")
 MATCHES_TEXT = Clinic.search_text.like(all_(bindparam("patterns", type_=ARRAY(Text))))
@@ -72,24 +79,30 @@ def build_sort_key(filters: Filters) -> ColumnElement[Any]:
     return Clinic.area.expression
 
 
+def match_clinic_filters(filters: Filters) -> ColumnElement[bool]:
+    """Match the clinics that pass every filter that needs no slot."""
+    conditions: list[SQLColumnExpression[bool]] = []
+    if filters.private_room:
+        conditions.append(Clinic.has_private_room)
+    if filters.female:
+        conditions.append(HAS_FEMALE_STAFF)
+    if filters.has_specialty:
+        conditions.append(bindparam("specialty", type_=Text) == any_(Clinic.specialties))
+    if filters.has_text:
+        conditions.append(MATCHES_TEXT)
+    return and_(true(), *conditions)
+
+
 def select_candidates(filters: Filters, source: CandidateSource) -> Subquery:
-    """Select, in sort order, the clinics that pass every filter that needs no slot."""
     sort_key = build_sort_key(filters).label("sort_key")
-    matches_text = MATCHES_TEXT if filters.has_text else true()
     statement = (
-        select(Clinic.id, sort_key, matches_text.label("matches_text"))
+        select(Clinic.id, sort_key, match_clinic_filters(filters).label("is_match"))
         .where(Clinic.is_listed)
         .order_by(sort_key)
     )
     if not filters.has_position:
-        # A tie-break would disable the distance index, so the outer query adds it there.
+        # A tie-break would disable the distance index, so `select_matches` adds it there.
         statement = statement.order_by(Clinic.id)
-    if filters.has_specialty:
-        statement = statement.where(bindparam("specialty", type_=Text) == any_(Clinic.specialties))
-    if filters.female:
-        statement = statement.where(HAS_FEMALE_STAFF)
-    if filters.private_room:
-        statement = statement.where(Clinic.has_private_room)
     if filters.has_cursor:
         last_key = tuple_(
             bindparam("last_sort_key", type_=sort_key.type), bindparam("last_id", type_=Uuid)
@@ -98,19 +111,27 @@ def select_candidates(filters: Filters, source: CandidateSource) -> Subquery:
 
     match source:
         case CandidateSource.FIRST_IN_ORDER:
-            statement = statement.fetch(bindparam("candidate_limit", type_=Integer), with_ties=True)
+            statement = statement.fetch(ROW_LIMIT * MAX_CANDIDATES_PER_ROW, with_ties=True)
         case CandidateSource.CLINIC_IDS:
             clinic_ids = bindparam("clinic_ids", type_=ARRAY(Uuid))
             statement = statement.where(Clinic.id == any_(clinic_ids))
         case CandidateSource.ALL_CLINICS if filters.has_text:
             statement = statement.where(HAS_CHARACTERS)
-    clinics = statement.subquery()
-    return (
-        select(clinics.c.id, clinics.c.sort_key)
-        .where(clinics.c.matches_text)
-        .order_by(clinics.c.sort_key, clinics.c.id)
-        .subquery()
+    return statement.subquery()
+
+
+def select_matches(filters: Filters, source: CandidateSource) -> Subquery:
+    """Sort before the join to slots, so that slots are read only until the page is full."""
+    candidates = select_candidates(filters, source)
+    statement = (
+        select(candidates.c.id, candidates.c.sort_key)
+        .where(candidates.c.is_match)
+        .order_by(candidates.c.sort_key, candidates.c.id)
     )
+    if source is CandidateSource.FIRST_IN_ORDER:
+        matches_per_row = MAX_SLOT_LOOKUPS_PER_ROW if filters.requires_slot else 1
+        statement = statement.limit(ROW_LIMIT * matches_per_row)
+    return statement.subquery()
 
 
 def select_next_slot(filters: Filters) -> Select[Any]:
@@ -126,24 +147,24 @@ def select_next_slot(filters: Filters) -> Select[Any]:
 
 @cache
 def build_search_statement(filters: Filters, source: CandidateSource) -> Select[*tuple[Any, ...]]:
-    candidates = select_candidates(filters, source)
+    matches = select_matches(filters, source)
     next_slot = select_next_slot(filters).lateral()
     return (
         select(
-            Clinic.id,
+            Clinic.id.cast(Text),
             Clinic.name,
             Clinic.area,
-            Clinic.time_zone,
+            Clinic.time_zone.label("timeZone"),
             Clinic.specialties,
-            Clinic.has_private_room,
-            Clinic.min_price_yen,
-            HAS_FEMALE_STAFF.label("has_female_staff"),
-            Clinic.photo_ids[1].label("photo_id"),
-            next_slot.c.start.label("next_slot_start"),
-            candidates.c.sort_key,
+            Clinic.has_private_room.label("hasPrivateRoom"),
+            HAS_FEMALE_STAFF.label("hasFemaleStaff"),
+            Clinic.min_price_yen.label("minPriceYen"),
+            next_slot.c.start.label("nextSlotStart"),
+            Clinic.photo_ids[1].cast(Text).label("photoId"),
+            matches.c.sort_key.label("sortKey"),
         )
-        .join_from(candidates, Clinic, Clinic.id == candidates.c.id)
+        .join_from(matches, Clinic, Clinic.id == matches.c.id)
         .join(next_slot, true(), isouter=not filters.requires_slot)
-        .order_by(candidates.c.sort_key, candidates.c.id)
-        .limit(bindparam("row_limit"))
+        .order_by(matches.c.sort_key, matches.c.id)
+        .limit(ROW_LIMIT)
     )

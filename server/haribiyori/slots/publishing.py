@@ -4,8 +4,8 @@ from collections.abc import Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import delete, func, select
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import Text, and_, bindparam, delete, func, select, tuple_
+from sqlalchemy.dialects.postgresql import ARRAY, insert
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.clinics.external_ids import get_by_external_id
@@ -15,17 +15,32 @@ from haribiyori.clock import get_now
 from haribiyori.errors import InvalidRequestError
 from haribiyori.pagination import Page, PageParameters, fetch_page
 from haribiyori.slots.errors import SlotOverlapError, SlotTakenError
-from haribiyori.slots.locking import lock_slots
+from haribiyori.slots.locking import LOCK_SLOTS, lock_slots
 from haribiyori.slots.models import Slot, SlotState
 from haribiyori.slots.schemas import SlotRead, SlotWrite
 
 PAST_SLOT_RETENTION = timedelta(days=2)
+DELETION_BATCH_SIZE = 10_000
 TAKEN_STATES = (SlotState.HELD, SlotState.BOOKED)
 
+IS_IN_BATCH = and_(
+    Slot.clinic_id == bindparam("clinic_id"),
+    Slot.external_id.in_(select(func.unnest(bindparam("external_ids", type_=ARRAY(Text))))),
+)
+LOCK_BATCH = LOCK_SLOTS.with_only_columns(Slot.id).where(IS_IN_BATCH)
+SELECT_BATCH = select(Slot).where(IS_IN_BATCH)
+NEW_VALUES = {
+    column: insert(Slot).excluded[column.key]
+    for column in (Slot.staff_id, Slot.start, Slot.end, Slot.state)
+}
 UPSERT_SLOT = insert(Slot).on_conflict_do_update(
     index_elements=[Slot.clinic_id, Slot.external_id],
-    set_={name: insert(Slot).excluded[name] for name in ("staff_id", "start", "end", "state")},
-    where=(Slot.state == SlotState.OPEN) | (Slot.state == SlotState.WITHDRAWN),
+    set_=NEW_VALUES,
+    where=and_(
+        (Slot.state == SlotState.OPEN) | (Slot.state == SlotState.WITHDRAWN),
+        # Most of a republished schedule is unchanged and needs no new row version.
+        tuple_(*NEW_VALUES).is_distinct_from(tuple_(*NEW_VALUES.values())),
+    ),
 )
 
 
@@ -92,15 +107,13 @@ async def put_slots(
     await lock_clinic(session, clinic_id)
     rows = await build_slot_rows(session, clinic_id, items)
     external_ids = [item.external_id for item in items]
-    is_in_batch = (Slot.clinic_id == clinic_id) & Slot.external_id.in_(external_ids)
-    await lock_slots(session, is_in_batch)
+    batch = {"clinic_id": clinic_id, "external_ids": external_ids}
     connection = await session.connection()
+    await connection.execute(LOCK_BATCH, batch)
     await connection.execute(UPSERT_SLOT, rows)
     await reject_overlapping_slots(session, clinic_id)
 
-    slots = await session.scalars(
-        select(Slot).where(is_in_batch), execution_options={"populate_existing": True}
-    )
+    slots = await session.scalars(SELECT_BATCH, batch)
     slots_by_external_id = {slot.external_id: slot for slot in slots}
     return [slots_by_external_id[external_id] for external_id in external_ids]
 
@@ -122,6 +135,15 @@ async def withdraw_slot(session: AsyncSession, *, clinic_id: UUID, external_id: 
     slot.state = SlotState.WITHDRAWN
 
 
-async def delete_past_slots(session: AsyncSession) -> None:
-    """Keep the table at the size of the schedule. Bookings store their own times."""
-    await session.execute(delete(Slot).where(Slot.end < get_now() - PAST_SLOT_RETENTION))
+async def delete_past_slots(session: AsyncSession) -> bool:
+    """Delete one batch, and return False when none is left. Bookings store their own times."""
+    past_slot_ids = (
+        select(Slot.id)
+        .where(Slot.start < get_now() - PAST_SLOT_RETENTION)
+        .order_by(Slot.start)
+        .limit(DELETION_BATCH_SIZE)
+        .with_for_update(skip_locked=True)
+    )
+    connection = await session.connection()
+    result = await connection.execute(delete(Slot).where(Slot.id.in_(past_slot_ids)))
+    return result.rowcount > 0

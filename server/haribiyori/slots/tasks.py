@@ -1,6 +1,6 @@
-from haribiyori.jobs import run_transaction
+from haribiyori.jobs import drain_queue
 from haribiyori.slots import publishing
 
 
 def delete_past_slots() -> None:
-    run_transaction(publishing.delete_past_slots)
+    drain_queue(publishing.delete_past_slots)

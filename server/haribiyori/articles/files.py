@@ -12,7 +12,8 @@ from haribiyori.errors import ApiError
 from haribiyori.media.images import process_image
 
 MAX_FILE_BYTES = 200_000
-FRONT_MATTER_BLOCK = re.compile(r"(\s*---[^\S\n]*\n.*?)^---[^\S\n]*$", re.DOTALL | re.MULTILINE)
+CONTROL_CHARACTER = re.compile(r"[\x00-\x08\x0b-\x1f\x7f]")
+FRONT_MATTER_BLOCK = re.compile(r"(\s*---\n.*?)^---$", re.DOTALL | re.MULTILINE)
 
 
 @dataclass(frozen=True)
@@ -33,9 +34,18 @@ def read_text(path: Path) -> str:
         raise ArticleFileError(
             "encoding", "save the file as UTF-8, not as Shift_JIS or UTF-16"
         ) from error
-    if "\x00" in text:
-        raise ArticleFileError("encoding", "the file has a NUL character; save it as UTF-8 text")
+    if control_character := CONTROL_CHARACTER.search(text):
+        line_number = text.count("\n", 0, control_character.start()) + 1
+        raise ArticleFileError(
+            f"line {line_number}", f"remove the control character {control_character[0]!r}"
+        )
     return text
+
+
+def normalize_spaces(text: str) -> str:
+    # Text copied from a web page has no-break spaces, which keep a paragraph from wrapping.
+    lines = text.replace("\N{NO-BREAK SPACE}", " ").split("\n")
+    return "\n".join(line.rstrip() for line in lines)
 
 
 def read_image(directory: Path, source: str, *, location: str) -> bytes:
@@ -55,7 +65,7 @@ def read_image(directory: Path, source: str, *, location: str) -> bytes:
 
 
 def read_article_file(path: Path) -> ArticleFile:
-    text = read_text(path)
+    text = normalize_spaces(read_text(path))
     block = FRONT_MATTER_BLOCK.match(text)
     if block is None:
         raise ArticleFileError("front matter", "start the file with fields between two --- lines")

@@ -17,6 +17,8 @@ def test_steps_are_top_level_numbered_items(write_article):
         pytest.param({"---\nslug": "\ufeff---\nslug"}, id="BOM"),
         pytest.param({"---\nslug": "\n---\nslug", "---\n\n": "---\n"}, id="moved blank line"),
         pytest.param({"\n": "\r\n"}, id="CRLF"),
+        pytest.param({"\n": " \u3000\n"}, id="trailing spaces"),
+        pytest.param({" ": "\u00a0"}, id="no-break spaces"),
         pytest.param({"category: relief": "Category: RELIEF "}, id="case"),
         pytest.param({"minutes: 3": "ｍｉｎｕｔｅｓ：\u3000３"}, id="full-width field"),
         pytest.param({"language: ja": "language:ja"}, id="no space after colon"),
@@ -70,7 +72,8 @@ def test_other_encoding_is_named(write_article, encoding):
         ({"https:": "javascript:"}, "line 18: link .* must start with https://"),
         ({"抜きます。": "抜きます。\n<b>注意</b>"}, "line 15: HTML is not supported"),
         ({"## 手順": "| a |\n| - |"}, "line 11: a table is not supported"),
-        ({"手順": "\x00"}, "encoding: the file has a NUL character"),
+        ({"手順": "\x00"}, "line 11: remove the control character"),
+        ({"手順": "\x1b[31m手順"}, "line 11: remove the control character"),
         ({"手順": "a" * MAX_FILE_BYTES}, "size: "),
     ],
 )

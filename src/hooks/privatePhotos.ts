@@ -1,4 +1,4 @@
-import {queryOptions, useQuery} from '@tanstack/react-query';
+import {useQuery} from '@tanstack/react-query';
 import type {AccountScope} from '../account/AccountScope';
 import {transientQueryOptions} from '../account/queryCache';
 import {resolveMediaUrl} from '../api/mediaUrl';
@@ -34,21 +34,13 @@ export async function storePrivatePhoto(
   return storage.findFileUri(path);
 }
 
-export function buildPrivatePhotoQuery(
-  account: AccountScope,
-  storage: FileStorage,
-  photo: PrivatePhoto,
-) {
-  return queryOptions({
+export function usePrivatePhoto(photo: PrivatePhoto) {
+  const account = useAccount();
+  const {files} = useDevice();
+  return useQuery({
     queryKey: ['privatePhotos', photo.directory, photo.url],
-    queryFn: () => storePrivatePhoto(account, storage, photo),
+    queryFn: () => storePrivatePhoto(account, files, photo),
     ...transientQueryOptions,
     networkMode: 'offlineFirst',
   });
-}
-
-export function usePrivatePhoto(photo: PrivatePhoto) {
-  return useQuery(
-    buildPrivatePhotoQuery(useAccount(), useDevice().files, photo),
-  );
 }

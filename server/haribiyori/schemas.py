@@ -43,6 +43,13 @@ def normalize_width(value: object) -> object:
     return unicodedata.normalize("NFKC", value).replace("\ufeff", "").strip()
 
 
+def reject_unix_time(value: object) -> object:
+    """Pydantic reads a number as Unix time, which puts `"20270109"` in 1970."""
+    if ":" not in str(value):
+        raise ValueError("expected ISO 8601 with an offset, such as 2027-01-09T10:00:00+09:00")
+    return value
+
+
 def convert_to_utc(value: datetime) -> datetime:
     if not 1900 <= value.year <= 2999:
         raise ValueError(f"year must be between 1900 and 2999, got {value.year}")
@@ -62,7 +69,9 @@ Label = Annotated[
 ]
 # For ids in the most frequent responses: a `UUID` object is slow to serialize.
 UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
-Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
+Timestamp = Annotated[
+    AwareDatetime, BeforeValidator(reject_unix_time), AfterValidator(convert_to_utc)
+]
 PainScore = Annotated[int, Field(ge=0, le=10, strict=True)]
 Minutes = Annotated[int, Field(ge=5, le=480)]
 Yen = Annotated[int, Field(ge=0, le=10_000_000)]

@@ -40,9 +40,20 @@ def get_field_path(issue: Mapping[str, Any]) -> str:
     return ".".join(str(part) for part in path)
 
 
+def describe_issue(issue: Mapping[str, Any]) -> str:
+    match issue:
+        case {"type": "json_invalid", "loc": ("body", position), "ctx": {"error": reason}}:
+            return f"Invalid JSON at character {position}: {reason}"
+        # FastAPI leaves a body of any other content type unparsed.
+        case {"loc": ("body",), "input": bytes()}:
+            return "Content-Type must be application/json"
+        case _:
+            return str(issue["msg"])
+
+
 def convert_validation_issues(issues: Sequence[Mapping[str, Any]]) -> ApiError:
     return InvalidRequestError(
-        {get_field_path(issue): issue["msg"] for issue in issues[:MAX_FIELD_ERROR_COUNT]}
+        {get_field_path(issue): describe_issue(issue) for issue in issues[:MAX_FIELD_ERROR_COUNT]}
     )
 
 
@@ -54,6 +65,8 @@ def convert_http_exception(request: Request, exception: HTTPException) -> ApiErr
             return MethodNotAllowedError(exception.detail, headers=dict(exception.headers or {}))
         case 413:
             return PayloadTooLargeError(exception.detail)
+        case _ if isinstance(exception.__cause__, UnicodeDecodeError):
+            return InvalidRequestError({"body": "Encoding must be UTF-8"})
         case _:
             return InvalidRequestError({"body": exception.detail})
 

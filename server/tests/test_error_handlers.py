@@ -17,6 +17,22 @@ async def test_malformed_body_is_named(client, content):
     assert read_invalid_fields(response) == ["body"]
 
 
+@pytest.mark.parametrize(
+    ("content", "content_type", "expected_cause"),
+    [
+        (b'{"email":', "application/json", "Invalid JSON at character 9"),
+        ('{"email": "鍼灸"}'.encode("shift_jis"), "application/json", "UTF-8"),
+        (b'{"email": "hana@example.com"}', "application/x-www-form-urlencoded", "Content-Type"),
+    ],
+)
+async def test_unreadable_body_names_the_cause(client, content, content_type, expected_cause):
+    headers = {"Content-Type": content_type}
+
+    response = await client.post("/auth/reset", content=content, headers=headers)
+
+    assert expected_cause in response.json()["fieldErrors"]["body"]
+
+
 async def test_json_with_bom_is_accepted(client):
     content = '{"email": "hana@example.com"}'.encode("utf-8-sig")
 

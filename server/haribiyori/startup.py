@@ -8,11 +8,13 @@ from contextlib import contextmanager
 from asyncpg import UndefinedTableError
 from obstore.exceptions import BaseError as MediaStoreError
 from pydantic_settings import SettingsError
+from sqlalchemy import text
 from sqlalchemy.exc import DBAPIError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.errors import ApiError
 from haribiyori.jobs import run_transaction
+from haribiyori.media.store import get_object_store
 from haribiyori.outages import POSSIBLE_OUTAGE_ERRORS
 
 # With any other code, `uvicorn --workers` restarts the failed process forever.
@@ -47,7 +49,19 @@ def exit_on_operator_error() -> Iterator[None]:
         sys.exit(FAILURE_EXIT_CODE)
 
 
+async def require_migrated_database(session: AsyncSession) -> None:
+    await session.execute(text("SELECT FROM alembic_version"))
+
+
 def check_database_connection() -> None:
     # Uvicorn calls the application factory in its event loop, where `asyncio.run` is refused.
     with ThreadPoolExecutor() as executor:
-        executor.submit(run_transaction, AsyncSession.connection).result()
+        executor.submit(run_transaction, require_migrated_database).result()
+
+
+def check_media_store() -> None:
+    try:
+        get_object_store()
+    except OSError as error:
+        # `describe_failure` takes an OSError without a filename for the database's.
+        raise MediaStoreError(str(error)) from error

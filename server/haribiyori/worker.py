@@ -12,7 +12,7 @@ from haribiyori.mail.tasks import deliver_mail
 from haribiyori.media.tasks import delete_unattached_media
 from haribiyori.settings import get_settings
 from haribiyori.slots.tasks import delete_past_slots
-from haribiyori.startup import check_database_connection, exit_on_operator_error
+from haribiyori.startup import check_database_connection, check_media_store, exit_on_operator_error
 from haribiyori.waitlist.tasks import notify_waiting_patients
 
 BROKER_TIMEOUT_SECONDS = 5
@@ -55,6 +55,7 @@ def replace_celery_logging(**signal_arguments: object) -> None:
 
 
 @signals.worker_init.connect
-def check_worker_database(**signal_arguments: object) -> None:
+def check_worker_dependencies(**signal_arguments: object) -> None:
     with exit_on_operator_error():
         check_database_connection()
+        check_media_store()

@@ -38,10 +38,11 @@ async def test_unreachable_database_is_named(read_failure, closed_port, argument
     assert "Cannot connect to DATABASE_URL" in line
 
 
-async def test_unmigrated_database_names_the_command(read_failure, deployment):
+@pytest.mark.parametrize("arguments", [API, CREATE_CLINIC], ids=" ".join)
+async def test_unmigrated_database_names_the_command(read_failure, deployment, arguments):
     database_url = deployment.postgres.build_url("template1")
 
-    line = await read_failure(CREATE_CLINIC, DATABASE_URL=database_url)
+    line = await read_failure(arguments, DATABASE_URL=database_url)
 
     assert "python -m haribiyori migrate" in line
 
@@ -50,6 +51,6 @@ async def test_unusable_media_directory_is_named(read_failure, tmp_path):
     regular_file = tmp_path / "file"
     regular_file.touch()
 
-    line = await read_failure(API, MEDIA_STORE_URL=(regular_file / "media").as_uri())
+    line = await read_failure(WORKER, MEDIA_STORE_URL=(regular_file / "media").as_uri())
 
     assert "MEDIA_STORE_URL" in line

@@ -31,6 +31,9 @@ PUBLIC_ROUTE_NAMES = {
     "log_out",
     "request_password_reset",
     "confirm_password_reset",
+    "show_deletion_page",
+    "request_deletion_code",
+    "confirm_deletion",
 }
 # The image decides which token it needs, if any.
 MEDIA_ROUTE_NAMES = {"get_media"}

@@ -120,7 +120,11 @@ class ServerProcess:
 
     async def __aenter__(self):
         self.log_file = tempfile.NamedTemporaryFile("ab")  # noqa: SIM115
-        await self.start_process()
+        try:
+            await self.start_process()
+        except (TimeoutError, asyncio.CancelledError):
+            await self.__aexit__()
+            raise
         return self
 
     async def __aexit__(self, *exception_info):

@@ -1,4 +1,3 @@
-import {useState} from 'react';
 import {useClinicCoupons} from '../../hooks/coupons';
 import {useDraft} from '../../hooks/useDraft';
 import {isCouponValidAt} from '../../utils/coupons';
@@ -10,22 +9,20 @@ export type CouponChoice = ReturnType<typeof useCouponChoice>;
 export function useCouponChoice(choice: BookingChoice) {
   const {clinic, slot, replacedBooking} = choice;
   const query = useClinicCoupons(clinic.id, replacedBooking?.id);
-  const {draft, saveDraft, deleteDraft} = useDraft<string | null>(
-    `bookingCoupon/${replacedBooking?.id ?? clinic.id}`,
-  );
-  const [selectedId, setSelectedId] = useState(
-    choice.couponId ?? draft ?? replacedBooking?.couponId ?? null,
+  const initialId = choice.couponId ?? replacedBooking?.couponId ?? null;
+  // A null draft means that the patient chose no coupon.
+  const {
+    draft: selectedId = initialId,
+    saveDraft,
+    deleteDraft,
+  } = useDraft<string | null>(
+    `bookingCoupon/${replacedBooking?.id ?? clinic.id}/${initialId}`,
   );
   const validCoupons = (query.data ?? []).filter(coupon =>
     isCouponValidAt(coupon, Date.parse(slot.start)),
   );
   const coupon = validCoupons.find(({id}) => id === selectedId);
   const isUnresolved = selectedId !== null && !coupon;
-
-  function selectCoupon(couponId: string | null) {
-    setSelectedId(couponId);
-    saveDraft(couponId);
-  }
 
   return {
     query,
@@ -34,7 +31,7 @@ export function useCouponChoice(choice: BookingChoice) {
     isFromReplacedBooking: selectedId === replacedBooking?.couponId,
     isSelectionLoading: isUnresolved && query.isPending,
     isSelectionInvalid: isUnresolved && query.data !== undefined,
-    selectCoupon,
+    selectCoupon: saveDraft,
     deleteDraft,
   };
 }

@@ -113,6 +113,18 @@ it('keeps the selected coupon for another time after slot_taken', async () => {
   expect(await screen.findByText('Coupon applied')).toBeOnTheScreen();
 });
 
+it('keeps a removed coupon removed after slot_taken', async () => {
+  fakeServer.setError('POST /bookings', 409, 'slot_taken');
+  await openConfirmScreen({couponId: 'coupon-1'});
+  await pressButton('Change coupon');
+  await pressControl('radio', 'No coupon');
+
+  await pressButton('Book this time');
+  await pressButton('11:00');
+
+  expect(await screen.findByText('Use a coupon')).toBeOnTheScreen();
+});
+
 it('disables booking until the chosen coupon has loaded', async () => {
   fakeServer.setHandler('GET /coupons', () => new Promise(() => {}));
 

@@ -67,3 +67,18 @@ test('a guest who signs in finds the favourite with its next open time', async (
     'Tomorrow 10:00',
   );
 });
+
+for (const [tabName, expectedTitle] of [
+  ['Bookings', 'Keep your visits in one place'],
+  ['Chat', 'Ask before you visit'],
+  ['Records', 'Follow your treatment'],
+  ['My page', 'Your care in one place'],
+]) {
+  test(`${tabName} tells a guest what signing in gives`, async ({phone}) => {
+    await phone.getButton('Back').click();
+
+    await phone.openTab(tabName);
+
+    await expect(phone.getText(expectedTitle)).toBeVisible();
+  });
+}

@@ -11,15 +11,27 @@ test('clinic to result', async ({
   t,
   captureScreen,
 }) => {
+  const noteField = phone.getField(t('booking.confirm.note'));
   await phone.launchSignedIn(patient);
   await phone.openClinic(clinic.name);
   await captureScreen('clinic', phone.getButton(t('clinic.book')));
+  await phone
+    .getButton(new RegExp(t('clinic.closedDays', {days: '.+'})))
+    .click();
+  await captureScreen('clinic-hours', phone.getText(t('clinic.weekdays.mon')));
   await phone.getButton(new RegExp(clinic.staff[0].name)).click();
   await captureScreen('staff', phone.getButton(TIME));
   await openPicker(phone, t, t('clinic.staff.book'));
   await captureScreen('picker', phone.getButton(TIME));
+  await phone.getButton(t('booking.picker.changeMenu')).click();
+  await captureScreen('picker-menu-sheet', phone.getText(clinic.menus[1].name));
+  await phone.getButton(t('common.close')).click();
   await phone.getButton(TIME).first().click();
   await captureScreen('confirm', phone.getButton(t('booking.confirm.book')));
+  await noteField.fill(t('booking.confirm.notePlaceholder').repeat(50));
+  await phone.getButton(t('booking.confirm.book')).click();
+  await captureScreen('confirm-invalid', phone.page.getByRole('alert'));
+  await noteField.clear();
   await phone.getButton(t('booking.confirm.book')).click();
   await captureScreen('result', phone.getText(t('booking.result.confirmed')));
 });

@@ -1,4 +1,9 @@
-import {putCoupon, putMenu, putStaff} from '../../src/api/generated';
+import {
+  archiveMenu,
+  putCoupon,
+  putMenu,
+  putStaff,
+} from '../../src/api/generated';
 import {buildTokyoTime, publishTestClinic} from '../support/clinics';
 import {openPicker, TIME} from './bookingSteps';
 import {failRequests, stallRequests, test as base} from './fixtures';
@@ -78,7 +83,7 @@ for (const name of ['coupons', 'favorites']) {
 
 test('guest bookings', async ({phone, t, captureScreen}) => {
   await phone.launchApp();
-  await phone.getButton(t('auth.LOOKAROUND')).click();
+  await phone.getButton(t('auth.lookAround')).click();
   await phone.openTab(t('common.tabs.Bookings'));
   await captureScreen(
     'bookings-guest',
@@ -103,6 +108,19 @@ test('clinic offline', async ({
     await captureScreen(`${name}-offline`, phone.getText(t('common.offline')));
     await phone.getButton(t('common.back')).click();
   }
+});
+
+test('clinic without a menu', async ({
+  phone,
+  patient,
+  clinic,
+  t,
+  captureScreen,
+}) => {
+  await archiveMenu({client: clinic.client, path: {externalId: 'menu-1'}});
+  await phone.launchSignedIn(patient);
+  await phone.openClinic(clinic.name);
+  await captureScreen('clinic-no-menus', phone.getText(t('clinic.noMenus')));
 });
 
 test('long names, no photo and 30 practitioners', async ({
@@ -151,6 +169,12 @@ test('long names, no photo and 30 practitioners', async ({
   await captureScreen('clinic-long', phone.getButton(t('clinic.book')));
   await phone.getText(menuName).scrollIntoViewIfNeeded();
   await captureScreen('clinic-long-scrolled', phone.getText(menuName));
+  await phone.getButton(/スタッフ 30/).click();
+  await captureScreen(
+    'staff-long',
+    phone.getText(t('booking.picker.emptyRange')),
+  );
+  await phone.getButton(t('common.back')).click();
   await phone.getText(couponTitle).click();
   await phone.getControl('radio', /スタッフ 1$/).click();
   await captureScreen('picker-long', phone.getButton(TIME));

@@ -88,9 +88,9 @@ export const ja: Japanese<typeof en> = {
     total: '当日のお支払い',
     note: '鍼灸院へのメモ（任意）',
     notePlaceholder: '気になる症状やご要望など',
-    autoConfirm: 'すぐに確定します。開始時刻までキャンセルできます。',
+    autoConfirm: 'すぐに確定し、開始時刻までキャンセル可能です。',
     manualConfirm:
-      '鍼灸院の承認後に確定します。開始時刻までキャンセルできます。',
+      '鍼灸院の承認後に確定します。\n開始時刻までキャンセル可能です。',
     replaces: '{{dateTime}}のご予約を変更します。',
     givesUpConfirmed:
       '確定済みのご予約（{{dateTime}}）は取り消されます。新しい日時は、鍼灸院が承認するまで確定しません。',
@@ -98,14 +98,15 @@ export const ja: Japanese<typeof en> = {
     request: '予約をリクエストする',
     change: 'この内容に変更する',
     checkPrice: 'ご予約は未完了です。お支払い額をご確認ください。',
-    chooseAnother: '選び直してください。メモは保存されています。',
+    chooseAnother: 'お選び直しください。メモは保存済みです。',
   },
   result: {
     confirmed: 'ご予約が確定しました',
     requested: 'リクエストを送信しました',
     requestedMessage: '鍼灸院から返答があり次第お知らせします。',
     questionnaireTitle: '問診票を記入しますか？',
-    questionnaireMessage: '3分ほどで終わり、当日の受付がスムーズになります。',
+    questionnaireMessage:
+      '所要時間は3分ほどです。当日の受付がスムーズになります。',
     fillIn: '今すぐ記入する',
     later: 'あとで',
     done: '予約一覧を見る',

@@ -36,6 +36,8 @@ export const en = {
     title: 'Practitioner',
     years_one: '{{count}} year',
     years_other: '{{count}} years',
+    experience_one: '{{count}} year',
+    experience_other: '{{count}} years',
     inPractice: 'In practice',
     sex: 'Practitioner',
     sexes: {f: 'Female', m: 'Male', other: 'Other', unspecified: 'Not stated'},
@@ -83,6 +85,7 @@ export const ja: Japanese<typeof en> = {
   staff: {
     title: 'スタッフ紹介',
     years_other: '{{count}}年',
+    experience_other: '施術歴{{count}}年',
     inPractice: '施術歴',
     sex: '性別',
     sexes: {f: '女性', m: '男性', other: 'その他', unspecified: '非公開'},

@@ -27,7 +27,7 @@ export const en = {
 export const ja: Japanese<typeof en> = {
   title: 'クーポン',
   emptyTitle: 'ご利用可能なクーポンはありません',
-  emptyMessage: '通院先の鍼灸院のクーポンが、こちらに表示されます。',
+  emptyMessage: '通院先のクーポンがこちらに届きます。',
   percent: '{{percent}}%',
   off: 'OFF',
   discountOff: '{{discount}}引き',

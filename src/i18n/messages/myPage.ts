@@ -143,7 +143,7 @@ export const ja: Japanese<typeof en> = {
     title: 'パスワードの変更',
     current: '現在のパスワード',
     forgottenHint: 'お忘れの場合は、ログアウト後に再設定できます。',
-    signOutNotice: '変更すると、ほかの端末からはログアウトされます。',
+    signOutNotice: '変更後、ほかの端末はログアウトされます。',
     submit: 'パスワードを変更',
     done: 'パスワードを変更しました',
   },
@@ -154,7 +154,7 @@ export const ja: Japanese<typeof en> = {
   export: {
     title: 'データの書き出し',
     message:
-      'お預かりしているすべてのデータを、写真も含めて1つのZIPファイルにまとめます。健康情報を含むため、保管場所にご注意ください。',
+      'お預かりしているデータを、写真も含めて1つのZIPファイルにまとめます。健康情報を含むため、保管にご注意ください。',
     submit: 'データを書き出す',
   },
   signOut: {

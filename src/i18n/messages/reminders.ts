@@ -88,7 +88,7 @@ export const ja: Japanese<typeof en> = {
   permissions: {
     granted: {
       title: '通知は許可されています',
-      description: 'アプリを閉じていてもお知らせが届きます。',
+      description: 'アプリを閉じていても届きます。',
     },
     undetermined: {
       title: 'ご予約を忘れないために',

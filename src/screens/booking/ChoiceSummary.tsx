@@ -36,8 +36,10 @@ export function ChoiceSummary({choice}: {choice: BookingChoice}) {
             {caption}
           </AppText>
         )}
-        <Row wrap gap={0} style={styles.dateAndTime}>
-          <AppText variant="title">{formatDate(date)}</AppText>
+        <Row wrap gap={0}>
+          <AppText variant="title" style={styles.date}>
+            {formatDate(date)}
+          </AppText>
           <AppText variant="title">
             {formatTimeRange(slot.start, end, clinic.timeZone)}
           </AppText>
@@ -66,5 +68,5 @@ export function ChoiceSummary({choice}: {choice: BookingChoice}) {
 
 const styles = StyleSheet.create({
   time: {paddingVertical: 12},
-  dateAndTime: {columnGap: 12},
+  date: {marginRight: 12},
 });

@@ -2,30 +2,36 @@ import {useEffect, useRef, useState} from 'react';
 import {
   useWindowDimensions,
   type LayoutChangeEvent,
+  type LayoutRectangle,
   type ScrollView,
 } from 'react-native';
 import {useReducedMotion} from 'react-native-reanimated';
 
-/** Centres the item with `selectedKey` in a horizontal scroll view as wide as the window. */
+/** Returns 0 for an item that is visible without scrolling, or else the offset that centres it. */
+function getScrollOffset({x, width}: LayoutRectangle, windowWidth: number) {
+  return x + width <= windowWidth ? 0 : x + width / 2 - windowWidth / 2;
+}
+
+/** Keeps the item with `selectedKey` visible in a horizontal scroll view as wide as the window. */
 export function useScrollToSelection(selectedKey: string | undefined) {
   const scrollRef = useRef<ScrollView>(null);
-  const [centersByKey, setCentersByKey] = useState<Record<string, number>>({});
+  const [layouts, setLayouts] = useState<Record<string, LayoutRectangle>>({});
   const windowWidth = useWindowDimensions().width;
   const isMotionReduced = useReducedMotion();
-  const selectedCenter = selectedKey ? centersByKey[selectedKey] : undefined;
+  const selectedLayout = selectedKey ? layouts[selectedKey] : undefined;
 
   useEffect(() => {
-    if (selectedCenter !== undefined) {
+    if (selectedLayout) {
       scrollRef.current?.scrollTo({
-        x: Math.max(0, selectedCenter - windowWidth / 2),
+        x: getScrollOffset(selectedLayout, windowWidth),
         animated: !isMotionReduced,
       });
     }
-  }, [selectedCenter, windowWidth, isMotionReduced]);
+  }, [selectedLayout, windowWidth, isMotionReduced]);
 
   function recordItemLayout(key: string, event: LayoutChangeEvent) {
-    const {x, width} = event.nativeEvent.layout;
-    setCentersByKey(centers => ({...centers, [key]: x + width / 2}));
+    const {layout} = event.nativeEvent;
+    setLayouts(previousLayouts => ({...previousLayouts, [key]: layout}));
   }
 
   return {scrollRef, recordItemLayout};

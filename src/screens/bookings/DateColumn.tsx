@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Column} from '../../components/Layout';
@@ -7,6 +8,7 @@ import type {LocalDate} from '../../utils/dates';
 import {formatDatePart} from '../../utils/format';
 
 export function DateColumn({date}: {date: LocalDate}) {
+  const {t} = useTranslation();
   const styles = useStyles(createStyles);
   return (
     <Column align="center" justify="center" style={styles.column}>
@@ -15,7 +17,7 @@ export function DateColumn({date}: {date: LocalDate}) {
       </AppText>
       <AppText variant="title">{formatDatePart(date, 'dayOfMonth')}</AppText>
       <AppText variant="caption" color="textMuted">
-        {formatDatePart(date, 'weekday')}
+        {t('bookings.weekday', {weekday: formatDatePart(date, 'weekday')})}
       </AppText>
     </Column>
   );

@@ -76,7 +76,7 @@ export function ClinicDetailScreen({
             requiresConnection
             disabled={!hasMenus}
             label={t('clinic.book')}
-            onPress={openSlotPicker}
+            onPress={() => openSlotPicker()}
           />
         </Row>
       }>

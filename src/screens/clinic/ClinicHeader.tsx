@@ -13,8 +13,9 @@ import {useTheme} from '../../theme/useTheme';
 import {FavoriteButton} from './FavoriteButton';
 
 /** Darkens the top of the photos, so that the light status bar stays readable. */
-function StatusBarGradient() {
+function StatusBarGradient({hasPhotos}: {hasPhotos: boolean}) {
   const {colors} = useTheme();
+  const color = hasPhotos ? colors.photoBackdrop : colors.header;
   return (
     <View style={styles.gradient}>
       <Svg width="100%" height="100%">
@@ -22,10 +23,10 @@ function StatusBarGradient() {
           <LinearGradient id="statusBarGradient" x1="0" y1="0" x2="0" y2="1">
             <Stop
               offset="0"
-              stopColor={colors.photoBackdrop}
-              stopOpacity={0.5}
+              stopColor={color}
+              stopOpacity={hasPhotos ? 0.5 : 1}
             />
-            <Stop offset="1" stopColor={colors.photoBackdrop} stopOpacity={0} />
+            <Stop offset="1" stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill="url(#statusBarGradient)" />
@@ -60,7 +61,7 @@ export function ClinicHeader({
     <Row
       justify="space-between"
       style={[styles.overlay, styles.buttons, {paddingTop: insets.top + 4}]}>
-      <StatusBarGradient />
+      <StatusBarGradient hasPhotos={clinic.photos.length > 0} />
       <IconButton
         icon={ChevronLeft}
         background="card"

@@ -36,7 +36,7 @@ export function StaffList({staff}: {staff: StaffRead[]}) {
               {member.name}
             </AppText>
             <AppText variant="caption" color="textMuted">
-              {t('clinic.staff.years', {count: member.years})}
+              {t('clinic.staff.experience', {count: member.years})}
             </AppText>
           </Card>
         ))}

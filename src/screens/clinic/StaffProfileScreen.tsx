@@ -8,7 +8,6 @@ import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
 import {FallbackScreen} from '../../components/FallbackScreen';
 import {Column, Row} from '../../components/Layout';
-import {Pill} from '../../components/Pill';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {CardListSkeleton} from '../../components/Skeleton';
@@ -17,6 +16,7 @@ import type {ScreenProps} from '../../navigation/routes';
 import {radius, type Theme} from '../../theme/tokens';
 import {useStyles} from '../../theme/useTheme';
 import {NextOpenTimes} from './NextOpenTimes';
+import {StaffIntroduction} from './StaffIntroduction';
 
 function Statistic({value, label}: {value: string; label: string}) {
   return (
@@ -108,26 +108,7 @@ export function StaffProfileScreen({
             />
           </Row>
         </Card>
-        {staff.specialties.length > 0 && (
-          <Card gap={8}>
-            <AppText bold role="heading">
-              {t('clinic.staff.specialties')}
-            </AppText>
-            <Row wrap>
-              {staff.specialties.map(specialty => (
-                <Pill key={specialty} label={specialty} />
-              ))}
-            </Row>
-          </Card>
-        )}
-        {staff.bio !== '' && (
-          <Card gap={6}>
-            <AppText bold role="heading">
-              {t('clinic.staff.about')}
-            </AppText>
-            <AppText>{staff.bio}</AppText>
-          </Card>
-        )}
+        <StaffIntroduction staff={staff} />
         {defaultMenu && (
           <NextOpenTimes clinic={clinic} staff={staff} menu={defaultMenu} />
         )}

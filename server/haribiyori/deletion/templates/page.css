@@ -37,6 +37,7 @@ body {
   color: var(--text);
   font: 1rem/1.5 system-ui, sans-serif;
   overflow-wrap: anywhere;
+  word-break: auto-phrase;
 }
 
 header { border-radius: 0 0 26px 26px; background: var(--header); color: var(--on-header); }
@@ -61,6 +62,9 @@ a { padding: 12px 4px; color: var(--link-text); text-align: center; }
   background: var(--card);
   box-shadow: 0 2px 6px rgba(16, 32, 48, 0.08);
 }
+
+.result { align-items: center; padding-block: 32px; text-align: center; }
+.result svg { width: 88px; height: 88px; color: var(--primary); }
 
 .field { gap: 6px; }
 .error, .banner { color: var(--error); }

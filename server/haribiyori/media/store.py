@@ -14,14 +14,19 @@ from haribiyori.settings import get_settings
 
 @cache
 def get_object_store() -> LocalStore | S3Store:
-    store_url = get_settings().media_store_url
+    settings = get_settings()
+    store_url = settings.media_store_url
     if store_url.scheme == "file":
         return LocalStore.from_url(str(store_url), mkdir=True)
     # By default obstore retries an unreachable bucket for three minutes.
     return S3Store.from_url(
         str(store_url),
         retry_config={"max_retries": 2, "retry_timeout": timedelta(seconds=5)},
-        client_options={"connect_timeout": "2s", "timeout": "15s"},
+        client_options={
+            "allow_http": settings.aws_allow_http,
+            "connect_timeout": "2s",
+            "timeout": "15s",
+        },
     )
 
 

@@ -1,4 +1,6 @@
-import {test} from './fixtures';
+import {failRequests, stallRequests, test} from './fixtures';
+
+const LOGIN_URL = /\/auth\/login/;
 
 test.beforeEach(({phone}) => phone.launchApp());
 
@@ -8,6 +10,43 @@ test('welcome', async ({phone, t, captureScreen}) => {
   await captureScreen(
     'welcome-invalid',
     phone.getText(t('auth.validation.email')),
+  );
+});
+
+async function submitSignIn(phone, t) {
+  await phone.getField(t('auth.email')).fill('hana@example.com');
+  await phone.getField(t('auth.password')).fill('example-password');
+  await phone.getButton(t('auth.signIn')).click();
+}
+
+test('sign-in writing', async ({phone, t, captureScreen}) => {
+  await stallRequests(phone.page, LOGIN_URL);
+  await submitSignIn(phone, t);
+  await captureScreen('welcome-writing', phone.page.getByRole('progressbar'));
+});
+
+test('sign-in write error', async ({phone, t, captureScreen}) => {
+  await failRequests(phone.page, LOGIN_URL);
+  await submitSignIn(phone, t);
+  await captureScreen(
+    'welcome-write-error',
+    phone.getButton(t('common.retry')),
+  );
+});
+
+test('sign-in offline', async ({phone, context, t, captureScreen}) => {
+  await phone.getButton(t('auth.signIn')).waitFor();
+  await context.setOffline(true);
+  await captureScreen('welcome-offline', phone.getText(t('common.offline')));
+});
+
+test('leaving the sign-up form', async ({phone, t, captureScreen}) => {
+  await phone.getButton(t('auth.createAccount')).click();
+  await phone.getField(t('auth.name')).fill('山田 花');
+  await phone.getButton(t('common.back')).click();
+  await captureScreen(
+    'sign-up-discard',
+    phone.getText(t('common.discard.title')),
   );
 });
 

@@ -8,6 +8,7 @@ import * as resources from '../../src/i18n/resources';
 import {buildTokyoTime} from '../support/clinics';
 import {test as base} from '../support/fixtures';
 import {bookThroughApi} from '../support/patients';
+import {setTextScale} from './textScale';
 
 const STANDARD_PHONE = {
   viewport: {width: 390, height: 844},
@@ -21,6 +22,7 @@ const SMALL_PHONE = {
 const VARIANTS = {
   dark: {...STANDARD_PHONE, colorScheme: 'dark'},
   small: {...SMALL_PHONE, colorScheme: 'light'},
+  'large-text': {...STANDARD_PHONE, colorScheme: 'light', textScale: 2},
   light: {...STANDARD_PHONE, colorScheme: 'light'},
 };
 const RENDER_DELAY_MS = 350;
@@ -54,10 +56,16 @@ export const test = base.extend({
   /** Writes `screenshots/<language>-<variant>/<name>.png` once `expectedElement` is visible. */
   captureScreen: async ({page, language}, provideFixture) => {
     const devtools = await page.context().newCDPSession(page);
-    async function applyVariant({viewport, insets, colorScheme}) {
+    async function applyVariant({
+      viewport,
+      insets,
+      colorScheme,
+      textScale = 1,
+    }) {
       await devtools.send('Emulation.setSafeAreaInsetsOverride', {insets});
       await page.setViewportSize(viewport);
       await page.emulateMedia({colorScheme, reducedMotion: 'reduce'});
+      await setTextScale(page, textScale);
     }
 
     await applyVariant(VARIANTS.light);

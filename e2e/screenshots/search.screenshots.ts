@@ -35,6 +35,39 @@ test('loading', async ({phone, patient, t, captureScreen}) => {
   );
 });
 
+test('offline', async ({
+  phone,
+  patient,
+  demoClinics,
+  context,
+  t,
+  captureScreen,
+}) => {
+  await phone.launchSignedIn(patient);
+  await phone.openClinic(demoClinics[0].name);
+  await phone.getText(demoClinics[0].address).waitFor();
+  await phone.getButton(t('common.back')).click();
+  await context.setOffline(true);
+  await phone.page.getByRole('searchbox').fill(demoClinics[1].name);
+  await captureScreen('search-offline', phone.getText(t('search.visited')));
+});
+
+test('location denied', async ({
+  phone,
+  patient,
+  demoClinics,
+  t,
+  captureScreen,
+}) => {
+  await phone.launchSignedIn(patient);
+  await phone.getText(demoClinics[0].name).waitFor();
+  await phone.getControl('switch', t('search.nearMe')).click();
+  await captureScreen(
+    'search-location-denied',
+    phone.getText(t('search.location.denied')),
+  );
+});
+
 test('read error', async ({phone, patient, t, captureScreen}) => {
   await failRequests(phone.page, SEARCH_URL);
   await phone.launchSignedIn(patient);

@@ -62,9 +62,11 @@ export const test = base.extend({
       colorScheme,
       textScale = 1,
     }) {
+      await page.emulateMedia({colorScheme, reducedMotion: 'reduce'});
+      // A resize in the same frame can hide the change of colour scheme from the page.
+      await page.evaluate(() => new Promise(requestAnimationFrame));
       await devtools.send('Emulation.setSafeAreaInsetsOverride', {insets});
       await page.setViewportSize(viewport);
-      await page.emulateMedia({colorScheme, reducedMotion: 'reduce'});
       await setTextScale(page, textScale);
     }
 

@@ -17,7 +17,7 @@ export function setTextScale(page: Page, textScale: number) {
 
     // The tab bar, whose tabs have icons, limits the size of its labels.
     const elements = document.querySelectorAll(
-      ':is([dir], input, textarea):not([role=tab]:has(svg) *)',
+      ':is([dir], [dir] span, input, textarea):not([role=tab]:has(svg) *)',
     );
     // Nested text inherits its size, so read all sizes before changing any.
     const scaledStyles = [...elements].map(element => {

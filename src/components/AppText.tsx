@@ -20,6 +20,7 @@ export function AppText({
   const {colors} = useTheme();
   return (
     <Text
+      lineBreakStrategyIOS="standard"
       {...textProps}
       style={[
         styles.text,

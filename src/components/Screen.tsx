@@ -1,14 +1,11 @@
-import {createContext, useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {SCREEN_MARGIN, type Theme} from '../theme/tokens';
 import {useStyles} from '../theme/useTheme';
-import {OfflineBanner} from './OfflineBanner';
+import {BottomBar} from './BottomBar';
 import {ScreenHeader} from './ScreenHeader';
-
-/** The height that the footer covers above the open keyboard. */
-export const FooterHeightContext = createContext(0);
 
 type Props = {
   /** The title of the standard header. Omit it to pass a `header` of the screen's own. */
@@ -23,26 +20,20 @@ type Props = {
 export function Screen({title, header, footer, children}: Props) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const [footerHeight, setFooterHeight] = useState(0);
   return (
     <View style={styles.screen}>
       {title === undefined ? header : <ScreenHeader title={title} />}
-      <View style={styles.content}>
-        <FooterHeightContext value={footerHeight}>
-          {children}
-        </FooterHeightContext>
-      </View>
+      <View style={styles.content}>{children} </View>
       <KeyboardStickyView
         offset={{opened: insets.bottom}}
         style={[
           Boolean(footer) && styles.footerBackground,
           {paddingBottom: insets.bottom},
         ]}>
-        <View
-          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
-          <OfflineBanner />
+        <BottomBar>
+          {' '}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
-        </View>
+        </BottomBar>
       </KeyboardStickyView>
     </View>
   );

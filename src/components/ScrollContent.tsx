@@ -1,6 +1,5 @@
 import {
   createContext,
-  useContext,
   useEffect,
   useRef,
   useState,
@@ -11,7 +10,7 @@ import {StyleSheet, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 import {CARD_GAP, SCREEN_MARGIN} from '../theme/tokens';
-import {FooterHeightContext} from './Screen';
+import {useBottomBarHeight} from './BottomBar';
 
 /** Space above an error message for its field and label. */
 const FIELD_HEIGHT = 150;
@@ -45,7 +44,7 @@ export function ScrollContent({
   const scrollRef = useRef<ComponentRef<typeof KeyboardAwareScrollView>>(null);
   const contentRef = useRef<View>(null);
   const [errorViews] = useState(() => new Set<View>());
-  const footerHeight = useContext(FooterHeightContext);
+  const bottomBarHeight = useBottomBarHeight();
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -64,7 +63,7 @@ export function ScrollContent({
   return (
     <KeyboardAwareScrollView
       ref={scrollRef}
-      bottomOffset={footerHeight + MESSAGE_HEIGHT}
+      bottomOffset={bottomBarHeight + MESSAGE_HEIGHT}
       keyboardDismissMode="interactive"
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>

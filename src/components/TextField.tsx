@@ -45,7 +45,7 @@ export function TextField({
 
   return (
     <Column gap={6}>
-      <Row justify="space-between">
+      <Row wrap justify="space-between">
         <AppText bold variant="secondary">
           {label}
         </AppText>

@@ -4,8 +4,8 @@ import {StyleSheet} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
-import {useIsOnline} from '../hooks/useIsOnline';
 import {
+  CARD_GAP,
   CONTROL_HEIGHT,
   radius,
   SCREEN_MARGIN,
@@ -14,12 +14,10 @@ import {
 import {useStyles} from '../theme/useTheme';
 import type {ToastContent} from '../utils/toasts';
 import {AppText} from './AppText';
+import {useBottomBarHeight} from './BottomBar';
 import {Icon} from './Icon';
 import {Column, Row} from './Layout';
 import {TextButton} from './TextButton';
-
-const FOOTER_CLEARANCE = 88;
-const BANNER_CLEARANCE = 40;
 
 const ICONS = {
   success: {icon: CircleCheck, color: 'toastSuccess'},
@@ -68,10 +66,9 @@ export function ToastHost() {
   const insets = useSafeAreaInsets();
   // The library's own keyboard avoidance works on iOS only.
   const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const bottomBarHeight = useBottomBarHeight();
   const bottomOffset =
-    Math.max(insets.bottom, keyboardHeight) +
-    FOOTER_CLEARANCE +
-    (useIsOnline() ? 0 : BANNER_CLEARANCE);
+    Math.max(insets.bottom, keyboardHeight) + bottomBarHeight + CARD_GAP;
   return (
     <Toast
       type="message"

@@ -9,9 +9,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {AppText} from '../components/AppText';
+import {BottomBar} from '../components/BottomBar';
 import {CountBadge} from '../components/CountBadge';
 import {Icon} from '../components/Icon';
-import {OfflineBanner} from '../components/OfflineBanner';
 import {Touchable} from '../components/Touchable';
 import {radius, type Theme} from '../theme/tokens';
 import {useStyles} from '../theme/useTheme';
@@ -79,35 +79,36 @@ export function TabBar({
 }: BottomTabBarProps) {
   const styles = useStyles(createStyles);
   if (useKeyboardState(keyboard => keyboard.isVisible)) {
-    return null;
+    return <BottomBar />;
   }
   return (
-    <View>
-      <OfflineBanner />
-      <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
-        {state.routes.map((route, index) => (
-          <TabButton
-            key={route.key}
-            name={route.name as keyof TabRoutes}
-            isSelected={index === state.index}
-            unreadCount={Number(
-              descriptors[route.key]?.options.tabBarBadge ?? 0,
-            )}
-            onPress={() => navigation.navigate(route.name)}
-          />
-        ))}
-      </View>
+    <View style={[styles.background, {paddingBottom: insets.bottom}]}>
+      <BottomBar>
+        <View role="tablist" style={styles.bar}>
+          {state.routes.map((route, index) => (
+            <TabButton
+              key={route.key}
+              name={route.name as keyof TabRoutes}
+              isSelected={index === state.index}
+              unreadCount={Number(
+                descriptors[route.key]?.options.tabBarBadge ?? 0,
+              )}
+              onPress={() => navigation.navigate(route.name)}
+            />
+          ))}
+        </View>
+      </BottomBar>
     </View>
   );
 }
 
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
+    background: {backgroundColor: colors.card},
     bar: {
       flexDirection: 'row',
       borderTopWidth: 1,
       borderTopColor: colors.border,
-      backgroundColor: colors.card,
     },
     tab: {
       flex: 1,

@@ -45,7 +45,7 @@ export const en = {
 
 export const ja: Japanese<typeof en> = {
   unreachable: 'サーバーに接続できません。通信環境をご確認ください。',
-  unexpected: 'エラーが発生しました。もう一度お試しください。',
+  unexpected: 'エラーが発生しました。\nもう一度お試しください。',
   storageFull: '端末に保存できませんでした。空き容量をご確認ください。',
   invalidField: '入力内容をご確認ください。',
   tooLong: '{{max}}文字以内で入力してください。',
@@ -62,7 +62,7 @@ export const ja: Japanese<typeof en> = {
     invalid_code: 'コードが正しくないか、有効期限が切れています。',
     birth_year_required: 'ご登録の生まれた年を入力してください。',
     wrong_password: '現在のパスワードが正しくありません。',
-    birth_year_locked: '生まれた年は修正済みのため、これ以上変更できません。',
+    birth_year_locked: '生まれた年を修正できるのは1回のみです。',
     slot_taken: 'この時間は先に予約が入りました',
     slot_too_soon: 'ご予約は開始の30分前までです',
     menu_unavailable: 'このメニューは受付を終了しました',

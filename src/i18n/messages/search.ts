@@ -37,7 +37,7 @@ export const ja: Japanese<typeof en> = {
   noOpenTimes: '現在空きがありません',
   priceFrom: '{{price}}〜',
   emptyTitle: '条件に合う鍼灸院がありません',
-  emptyMessage: '条件を減らすか、別のエリアでお試しください。',
+  emptyMessage: '条件やエリアを変えてお試しください。',
   clearFilters: '条件をクリア',
   location: {
     denied: '位置情報がオフになっています',

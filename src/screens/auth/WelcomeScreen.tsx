@@ -5,9 +5,9 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Logo from '../../assets/logo.svg';
 import WelcomeIllustration from '../../assets/welcome.svg';
 import {AppText} from '../../components/AppText';
+import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {Column, Row} from '../../components/Layout';
-import {OfflineBanner} from '../../components/OfflineBanner';
 import {ScrollContent} from '../../components/ScrollContent';
 import {TextButton} from '../../components/TextButton';
 import {getLanguage, LANGUAGE_NAMES, saveLanguage} from '../../i18n';
@@ -78,7 +78,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
           </Row>
         </Column>
       </ScrollContent>
-      <OfflineBanner />
+      <BottomBar />
     </View>
   );
 }

@@ -1,14 +1,18 @@
 import {Component, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
 import ErrorIllustration from '../../assets/illustrations/error.svg';
 import {EmptyState} from '../../components/EmptyState';
-import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import type {Theme} from '../../theme/tokens';
+import {useStyles} from '../../theme/useTheme';
 
 function CrashScreen({onRestart}: {onRestart(): void}) {
   const {t} = useTranslation();
+  const styles = useStyles(createStyles);
   return (
-    <Screen>
+    <SafeAreaView style={styles.screen}>
       <ScrollContent>
         <EmptyState
           illustration={ErrorIllustration}
@@ -17,7 +21,7 @@ function CrashScreen({onRestart}: {onRestart(): void}) {
           action={{label: t('common.restart'), onPress: onRestart}}
         />
       </ScrollContent>
-    </Screen>
+    </SafeAreaView>
   );
 }
 
@@ -38,3 +42,6 @@ export class ErrorBoundary extends Component<{children: ReactNode}, State> {
     return this.props.children;
   }
 }
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({screen: {flex: 1, backgroundColor: colors.background}});

@@ -22,6 +22,10 @@
       textarea {
         outline: none;
       }
+      /* A multiline input grows with its text, as on a phone. */
+      textarea {
+        field-sizing: content;
+      }
       iframe {
         width: 390px;
         height: min(844px, 96vh);

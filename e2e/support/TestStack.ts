@@ -60,8 +60,8 @@ export class TestStack {
     this.previewServer.listen(preview, '127.0.0.1');
     this.startProcess(buildInboxCommand(this.ports));
     await createDatabase(this.databaseName);
-    this.startProcess(buildApiCommand('127.0.0.1', api));
     await runOperatorCommand(this.settings, ['migrate']);
+    this.startProcess(buildApiCommand('127.0.0.1', api));
     await Promise.all([api, inbox].map(waitForPort));
   }
 

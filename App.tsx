@@ -4,6 +4,7 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {ToastHost} from './src/components/ToastHost';
 import {AccountProvider} from './src/context/AccountContext';
 import {DeviceContext} from './src/context/DeviceContext';
+import {ThemeProvider} from './src/context/ThemeContext';
 import type {DeviceServices} from './src/device/DeviceServices';
 import './src/i18n';
 import {RootNavigator} from './src/navigation/RootNavigator';
@@ -18,12 +19,14 @@ export function App({apiUrl, device}: Props) {
       <SafeAreaProvider>
         <KeyboardProvider>
           <DeviceContext value={device}>
-            <ErrorBoundary>
-              <AccountProvider apiUrl={apiUrl} fallback={<LaunchScreen />}>
-                <RootNavigator />
-              </AccountProvider>
-              <ToastHost />
-            </ErrorBoundary>
+            <ThemeProvider>
+              <ErrorBoundary>
+                <AccountProvider apiUrl={apiUrl} fallback={<LaunchScreen />}>
+                  <RootNavigator />
+                </AccountProvider>
+                <ToastHost />
+              </ErrorBoundary>
+            </ThemeProvider>
           </DeviceContext>
         </KeyboardProvider>
       </SafeAreaProvider>

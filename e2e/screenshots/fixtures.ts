@@ -63,8 +63,6 @@ export const test = base.extend({
       textScale = 1,
     }) {
       await page.emulateMedia({colorScheme, reducedMotion: 'reduce'});
-      // A resize in the same frame can hide the change of colour scheme from the page.
-      await page.evaluate(() => new Promise(requestAnimationFrame));
       await devtools.send('Emulation.setSafeAreaInsetsOverride', {insets});
       await page.setViewportSize(viewport);
       await setTextScale(page, textScale);

@@ -1,9 +1,9 @@
-import {useMemo} from 'react';
-import {useColorScheme} from 'react-native';
-import {darkTheme, lightTheme, type Theme} from './tokens';
+import {useContext, useMemo} from 'react';
+import {ThemeContext} from '../context/ThemeContext';
+import type {Theme} from './tokens';
 
 export function useTheme(): Theme {
-  return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  return useContext(ThemeContext);
 }
 
 export function useStyles<Styles>(

@@ -8,14 +8,13 @@ from fastapi.middleware.cors import CORSMiddleware
 from haribiyori.body_limit import BodyLimitMiddleware
 from haribiyori.error_handlers import register_error_handlers
 from haribiyori.logs import configure_logging
-from haribiyori.media.store import get_object_store
 from haribiyori.openapi import HaribiyoriApi
 from haribiyori.realtime.lifespan import serve_sockets
 from haribiyori.request_log import RequestLogMiddleware
 from haribiyori.resources import open_resources
 from haribiyori.routes import register_routes
 from haribiyori.settings import get_settings
-from haribiyori.startup import check_database_connection, exit_on_operator_error
+from haribiyori.startup import check_database_connection, check_media_store, exit_on_operator_error
 
 
 @asynccontextmanager
@@ -46,7 +45,7 @@ def create_app() -> FastAPI:
         settings = get_settings()
         configure_logging(settings.log_level)
         check_database_connection()
-        get_object_store()
+        check_media_store()
 
     app = create_api()
     app.add_middleware(BodyLimitMiddleware)

@@ -1,7 +1,7 @@
 """Keyset pagination with opaque cursors."""
 
 from base64 import urlsafe_b64decode, urlsafe_b64encode
-from collections.abc import Sequence
+from collections.abc import Iterable, Sequence
 from datetime import date, datetime
 from typing import Annotated, Any, Generic, TypeVar
 from uuid import UUID
@@ -17,7 +17,6 @@ from haribiyori.errors import InvalidRequestError
 from haribiyori.schemas import Schema, Text, Timestamp
 
 Item = TypeVar("Item", bound=Schema)
-PageItem = TypeVar("PageItem")
 
 CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
     UUID: TypeAdapter(UUID),
@@ -29,8 +28,8 @@ CURSOR_VALUE_ADAPTERS: dict[type, TypeAdapter[Any]] = {
 }
 
 
-class Page(Schema, Generic[PageItem]):
-    items: list[PageItem]
+class Page(Schema, Generic[Item]):
+    items: list[Item]
     next_cursor: str | None
 
 
@@ -44,6 +43,11 @@ PageQuery = Annotated[PageParameters, Query()]
 
 def encode_cursor(values: Sequence[object]) -> str:
     return urlsafe_b64encode(to_json(values)).decode()
+
+
+def serialize_page(serialized_items: Iterable[str], next_cursor: str | None) -> str:
+    items = ",".join(serialized_items)
+    return f'{{"items":[{items}],"nextCursor":{to_json(next_cursor).decode()}}}'
 
 
 def decode_cursor(cursor: str, value_types: Sequence[type]) -> tuple[Any, ...]:

@@ -6,12 +6,12 @@ from datetime import datetime
 from operator import attrgetter
 from uuid import UUID
 
-from sqlalchemy import Uuid, and_, any_, bindparam, delete, select
+from sqlalchemy import Uuid, and_, any_, bindparam, delete, insert, select, update
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.bookings.models import Booking, BookingSlot, BookingStatus, StaffPreference
-from haribiyori.clinics.models import Clinic
+from haribiyori.clinics.models import Clinic, Staff
 from haribiyori.slots.errors import SlotTakenError
 from haribiyori.slots.locking import LOCK_SLOTS, lock_slots
 from haribiyori.slots.models import Slot, SlotState
@@ -24,6 +24,17 @@ LOCK_CANDIDATE_SLOTS = LOCK_SLOTS.where(
     )
     | (Slot.id == any_(bindparam("extra_slot_ids", type_=ARRAY(Uuid))))
 )
+UPDATE_SLOT_STATES = (
+    update(Slot)
+    .where(Slot.id == any_(bindparam("slot_ids", type_=ARRAY(Uuid))))
+    .values(state=bindparam("new_state"))
+    .returning(Slot.id)
+    .cte()
+)
+OCCUPY_SLOTS = insert(BookingSlot).from_select(
+    [BookingSlot.slot_id, BookingSlot.booking_id],
+    select(UPDATE_SLOT_STATES.c.id, bindparam("new_booking_id", type_=Uuid)),
+)
 
 
 @dataclass(frozen=True)
@@ -32,7 +43,7 @@ class RequestedTime:
 
     clinic: Clinic
     slot_id: UUID
-    staff_id: UUID | None
+    staff: Staff | None
     staff_preference: StaffPreference
     start: datetime
     end: datetime
@@ -40,7 +51,7 @@ class RequestedTime:
     def accepts_staff(self, staff_id: UUID | None) -> bool:
         match self.staff_preference:
             case StaffPreference.NAMED:
-                return staff_id == self.staff_id
+                return staff_id == (self.staff.id if self.staff else None)
             case StaffPreference.FEMALE:
                 return staff_id in self.clinic.female_staff_ids
             case StaffPreference.ANY:
@@ -87,11 +98,18 @@ def choose_slots(time: RequestedTime, locked_slots: Sequence[Slot]) -> list[Slot
     raise SlotTakenError(f"Slot {time.slot_id} is not open until {time.end.isoformat()}")
 
 
-def occupy_slots(session: AsyncSession, booking: Booking, locked_slots: Sequence[Slot]) -> None:
+async def occupy_slots(
+    session: AsyncSession, booking: Booking, locked_slots: Sequence[Slot]
+) -> None:
+    """`booking` must be flushed. The `state` attribute of `locked_slots` is not refreshed."""
     is_confirmed = booking.status is BookingStatus.CONFIRMED
-    for slot in locked_slots:
-        slot.state = SlotState.BOOKED if is_confirmed else SlotState.HELD
-        session.add(BookingSlot(slot_id=slot.id, booking=booking))
+    parameters = {
+        "new_booking_id": booking.id,
+        "slot_ids": [slot.id for slot in locked_slots],
+        "new_state": SlotState.BOOKED if is_confirmed else SlotState.HELD,
+    }
+    connection = await session.connection()
+    await connection.execute(OCCUPY_SLOTS, parameters)
 
 
 async def list_occupied_slot_ids(session: AsyncSession, booking_id: UUID) -> Sequence[UUID]:

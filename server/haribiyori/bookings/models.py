@@ -123,5 +123,3 @@ class BookingSlot(Base):
     booking_id: Mapped[UUID] = mapped_column(
         ForeignKey("booking.id", ondelete="CASCADE"), index=True
     )
-
-    booking: Mapped[Booking] = relationship(lazy="raise")

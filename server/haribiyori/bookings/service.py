@@ -47,10 +47,11 @@ from haribiyori.slots.models import Slot
 SELECT_BOOKING_BY_KEY = select(Booking.id, Booking.request_hash).where(
     Booking.user_id == bindparam("user_id"), Booking.idempotency_key == bindparam("key")
 )
-SELECT_SLOT_CLINIC_AND_MENU = (
-    select(Slot, Clinic, Menu)
+SELECT_REQUESTED_SLOT = (
+    select(Slot.start, Clinic, Staff, Menu)
     .join_from(Slot, Clinic)
-    .outerjoin(Clinic.menus.and_(Menu.id == bindparam("menu_id")))
+    .outerjoin(Staff, Staff.id == Slot.staff_id)
+    .outerjoin(Menu, (Menu.id == bindparam("menu_id")) & (Menu.clinic_id == Clinic.id))
     .where(Slot.id == bindparam("slot_id"), Clinic.is_listed)
 )
 
@@ -73,26 +74,26 @@ async def resolve_request(
     session: AsyncSession, request: BookingRequest
 ) -> tuple[RequestedTime, Menu]:
     parameters = {"slot_id": request.slot_id, "menu_id": request.menu_id}
-    row = (await session.execute(SELECT_SLOT_CLINIC_AND_MENU, parameters)).one_or_none()
+    row = (await session.execute(SELECT_REQUESTED_SLOT, parameters)).one_or_none()
     if row is None:
         raise NotFoundError("Slot", request.slot_id)
-    slot, clinic, menu = row
+    start, clinic, staff, menu = row
     if menu is None:
         raise NotFoundError("Menu", request.menu_id)
     if menu.is_archived:
         raise MenuUnavailableError(f"Menu {menu.id} is archived")
-    if request.expected_start and request.expected_start != slot.start:
-        raise SlotTakenError(f"Slot {slot.id} has moved to {slot.start.isoformat()}")
-    if slot.start < get_now() + MIN_LEAD_TIME:
-        raise SlotTooSoonError(f"Slot {slot.id} starts in less than {MIN_LEAD_TIME}")
+    if request.expected_start and request.expected_start != start:
+        raise SlotTakenError(f"Slot {request.slot_id} has moved to {start.isoformat()}")
+    if start < get_now() + MIN_LEAD_TIME:
+        raise SlotTooSoonError(f"Slot {request.slot_id} starts in less than {MIN_LEAD_TIME}")
 
     time = RequestedTime(
         clinic=clinic,
-        slot_id=slot.id,
-        staff_id=slot.staff_id,
+        slot_id=request.slot_id,
+        staff=staff,
         staff_preference=request.staff_preference,
-        start=slot.start,
-        end=slot.start + timedelta(minutes=menu.minutes),
+        start=start,
+        end=start + timedelta(minutes=menu.minutes),
     )
     return time, menu
 
@@ -175,8 +176,8 @@ async def create_booking(
         request_hash=request_hash,
     )
     session.add(booking)
-    occupy_slots(session, booking, slots)
     await session.flush()
+    await occupy_slots(session, booking, slots)
     if request.coupon_id:
         await apply_coupon(session, booking=booking, coupon_id=request.coupon_id)
     if replaced_booking:

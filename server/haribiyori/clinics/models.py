@@ -14,7 +14,8 @@ from haribiyori.media.urls import build_media_url, build_thumbnail_url
 DEFAULT_TIME_ZONE = "Asia/Tokyo"
 UNIT_VECTOR_SQL = "cube(ARRAY[cosd({lat}) * cosd({lng}), cosd({lat}) * sind({lng}), sind({lat})])"
 # Japanese words are often one or two characters long, which a trigram index cannot find.
-SEARCH_CHARACTERS_SQL = "string_to_array(search_text, NULL::text)"
+# Tripling each character turns "abc" into "a a ab b bc c c": its characters and adjacent pairs.
+SEARCH_NGRAMS_SQL = r"string_to_array(regexp_replace(search_text, '.', '\& \& \&', 'g'), ' ')"
 
 
 class Specialty(StrEnum):
@@ -81,7 +82,7 @@ class Clinic(Base):
         Index(None, "area", "id", postgresql_where=text("is_listed")),
         Index(None, "location", postgresql_using="gist", postgresql_where=text("is_listed")),
         Index(None, "time_zone"),
-        Index("ix_clinic_search_characters", text(SEARCH_CHARACTERS_SQL), postgresql_using="gin"),
+        Index("ix_clinic_search_ngrams", text(SEARCH_NGRAMS_SQL), postgresql_using="gin"),
     )
 
     id: Mapped[PrimaryKey]

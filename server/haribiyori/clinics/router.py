@@ -7,17 +7,22 @@ from haribiyori.clinics.schemas import ClinicCard, ClinicRead, SearchParameters
 from haribiyori.dependencies import Session, get_resources
 from haribiyori.pagination import Page
 from haribiyori.query_strings import describe_query_string, parse_query_string
+from haribiyori.sql_json import SerializedJsonResponse
 
 router = APIRouter()
 
 
-@router.get("/clinics", openapi_extra={"parameters": describe_query_string(SearchParameters)})
-async def search_clinics(request: Request) -> Page[ClinicCard]:
+@router.get(
+    "/clinics",
+    response_model=Page[ClinicCard],
+    openapi_extra={"parameters": describe_query_string(SearchParameters)},
+)
+async def search_clinics(request: Request) -> SerializedJsonResponse:
     """Ordered by distance when `lat` and `lng` are given, otherwise by area name."""
     query = parse_query_string(request, SearchParameters)
     resources = await get_resources(request)
     async with resources.autocommit_engine.connect() as connection:
-        return await search.search_clinics(connection, query)
+        return SerializedJsonResponse(await search.fetch_cards_json(connection, query))
 
 
 @router.get("/clinics/{id}")

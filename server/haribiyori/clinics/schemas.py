@@ -4,12 +4,11 @@ from uuid import UUID
 from zoneinfo import available_timezones
 
 from pydantic import AfterValidator, Field, model_validator
-from typing_extensions import TypedDict
 
 from haribiyori.accounts.models import Sex
 from haribiyori.clinics.models import DEFAULT_TIME_ZONE, Specialty
 from haribiyori.pagination import PageParameters
-from haribiyori.schemas import Label, Minutes, Schema, Text, UuidText, Yen
+from haribiyori.schemas import Label, Minutes, Schema, Text, Yen
 
 # PostgreSQL reads a name without a region, such as CET, as a fixed offset.
 TIME_ZONE_NAMES = {name for name in available_timezones() if "/" in name} | {"UTC"}
@@ -129,19 +128,18 @@ class ClinicRead(ClinicSummary):
     staff: list[StaffRead]
 
 
-# Search is the most frequent call, and a dictionary costs a fraction of a model.
-class ClinicCard(TypedDict):
-    id: UuidText
+class ClinicCard(Schema):
+    id: UUID
     name: str
     area: str
-    timeZone: str
-    thumbnailUrl: str | None
+    time_zone: str
+    thumbnail_url: str | None
     specialties: list[Specialty]
-    hasPrivateRoom: bool
-    hasFemaleStaff: bool
-    minPriceYen: int | None
-    nextSlotStart: datetime | None
-    distanceMeters: int | None
+    has_private_room: bool
+    has_female_staff: bool
+    min_price_yen: int | None
+    next_slot_start: datetime | None
+    distance_meters: int | None
 
 
 class SearchParameters(PageParameters):

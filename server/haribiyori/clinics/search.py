@@ -1,24 +1,26 @@
 """Clinic search."""
 
-import math
+from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
+from sqlalchemy import Row
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from haribiyori.clinics.schemas import ClinicCard, SearchParameters
-from haribiyori.clinics.search_statements import CandidateSource, Filters, build_search_statement
-from haribiyori.clinics.search_text import build_like_pattern, split_search_words
+from haribiyori.clinics.search_statements import (
+    PLACEHOLDER_MEDIA_ID,
+    CandidateSource,
+    Filters,
+    build_search_statement,
+)
+from haribiyori.clinics.search_text import build_like_pattern, split_ngrams, split_search_words
 from haribiyori.clock import get_now
 from haribiyori.media.urls import build_thumbnail_url
-from haribiyori.pagination import Page, decode_cursor, encode_cursor
+from haribiyori.pagination import Page, decode_cursor, encode_cursor, serialize_page
 from haribiyori.slots.sparse_days import find_clinics_of_sparse_day
 
-EARTH_RADIUS_METERS = 6_371_000
-CANDIDATE_COUNT_PER_CARD = 10
-
-SearchRow = dict[str, Any]
-ClinicCardPage = Page[ClinicCard]
+SearchRows = Sequence[Row[str, Any, str]]
 
 
 def get_filters(query: SearchParameters) -> Filters:
@@ -39,13 +41,13 @@ def build_parameters(query: SearchParameters) -> dict[str, object]:
     parameters: dict[str, object] = {
         "now": get_now(),
         "patterns": [build_like_pattern(word) for word in words],
-        "characters": list("".join(words)),
+        "ngrams": [ngram for word in words for ngram in split_ngrams(word)],
         "specialty": query.specialty,
         "available_date": query.available_date,
         "lat": query.lat,
         "lng": query.lng,
         "row_limit": query.limit + 1,
-        "candidate_limit": query.limit * CANDIDATE_COUNT_PER_CARD,
+        "thumbnail_url_template": build_thumbnail_url(PLACEHOLDER_MEDIA_ID),
     }
     if query.cursor:
         key_types = [str if query.lat is None else float, UUID]
@@ -55,7 +57,7 @@ def build_parameters(query: SearchParameters) -> dict[str, object]:
 
 async def fetch_search_rows(
     connection: AsyncConnection, query: SearchParameters, clinic_ids: list[UUID] | None
-) -> list[SearchRow]:
+) -> SearchRows:
     """Fetch the rows of the page, and one more if a next page exists.
 
     The first clinics in sort order usually fill the page. When they do not, matches are rare or
@@ -64,10 +66,9 @@ async def fetch_search_rows(
     filters = get_filters(query)
     parameters = build_parameters(query)
 
-    async def fetch_rows(source: CandidateSource) -> list[SearchRow]:
+    async def fetch_rows(source: CandidateSource) -> SearchRows:
         result = await connection.execute(build_search_statement(filters, source), parameters)
-        column_names = list(result.keys())
-        return [dict(zip(column_names, row, strict=True)) for row in result.all()]
+        return result.all()
 
     if clinic_ids is None:
         rows = await fetch_rows(CandidateSource.FIRST_IN_ORDER)
@@ -81,20 +82,21 @@ async def fetch_search_rows(
     return await fetch_rows(CandidateSource.CLINIC_IDS)
 
 
-def convert_chord_to_meters(chord_length: float) -> int:
-    return round(2 * EARTH_RADIUS_METERS * math.asin(min(1, chord_length / 2)))
-
-
-async def search_clinics(
+async def fetch_cards_json(
     connection: AsyncConnection, query: SearchParameters, *, clinic_ids: list[UUID] | None = None
-) -> Page[ClinicCard]:
+) -> str:
+    """Return a `Page[ClinicCard]`. `clinic_ids` restricts the search to those clinics."""
     rows = await fetch_search_rows(connection, query, clinic_ids)
     next_cursor = None
     if len(rows) > query.limit:
         rows = rows[: query.limit]
-        next_cursor = encode_cursor([rows[-1]["sortKey"], rows[-1]["id"]])
-    has_position = query.lat is not None
-    for row in rows:
-        row["thumbnailUrl"] = row["photoId"] and build_thumbnail_url(row["photoId"])
-        row["distanceMeters"] = convert_chord_to_meters(row["sortKey"]) if has_position else None
-    return ClinicCardPage.model_validate({"items": rows, "nextCursor": next_cursor})
+        _, last_sort_key, last_id = rows[-1]
+        next_cursor = encode_cursor([last_sort_key, last_id])
+    return serialize_page([row[0] for row in rows], next_cursor)
+
+
+async def search_clinics(
+    connection: AsyncConnection, query: SearchParameters, *, clinic_ids: list[UUID]
+) -> Page[ClinicCard]:
+    cards_json = await fetch_cards_json(connection, query, clinic_ids=clinic_ids)
+    return Page[ClinicCard].model_validate_json(cards_json)

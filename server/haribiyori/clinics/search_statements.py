@@ -3,6 +3,7 @@
 from enum import Enum, auto
 from functools import cache
 from typing import Any, NamedTuple
+from uuid import UUID
 
 from sqlalchemy import (
     ColumnElement,
@@ -18,15 +19,18 @@ from sqlalchemy import (
     and_,
     any_,
     bindparam,
+    func,
     literal_column,
+    null,
     select,
     text,
     true,
     tuple_,
 )
 from sqlalchemy.dialects.postgresql import ARRAY
+from sqlalchemy.sql.selectable import LateralFromClause
 
-from haribiyori.clinics.models import SEARCH_CHARACTERS_SQL, UNIT_VECTOR_SQL, Clinic
+from haribiyori.clinics.models import SEARCH_NGRAMS_SQL, UNIT_VECTOR_SQL, Clinic
 from haribiyori.slots.availability import (
     CLINIC_TODAY,
     HAS_FEMALE_PRACTITIONER,
@@ -34,7 +38,10 @@ from haribiyori.slots.availability import (
     match_local_date,
 )
 from haribiyori.slots.models import Slot
+from haribiyori.sql_json import format_timestamp, serialize_row
 
+EARTH_DIAMETER_METERS = 12_742_000
+PLACEHOLDER_MEDIA_ID = UUID(int=0)
 # How far FIRST_IN_ORDER reads, for each row of the page.
 MAX_CANDIDATES_PER_ROW = 40
 MAX_SLOT_LOOKUPS_PER_ROW = 5
@@ -43,9 +50,7 @@ ROW_LIMIT = bindparam("row_limit", type_=Integer)
 AVAILABLE_DATE = bindparam("available_date", type_=Date)
 HAS_FEMALE_STAFF = Clinic.female_staff_ids != literal_column("'{}'")
 MATCHES_TEXT = Clinic.search_text.like(all_(bindparam("patterns", type_=ARRAY(Text))))
-HAS_CHARACTERS = literal_column(SEARCH_CHARACTERS_SQL, ARRAY(Text)).contains(
-    bindparam("characters")
-)
+HAS_NGRAMS = literal_column(SEARCH_NGRAMS_SQL, ARRAY(Text)).contains(bindparam("ngrams"))
 
 
 class CandidateSource(Enum):
@@ -116,7 +121,7 @@ def select_candidates(filters: Filters, source: CandidateSource) -> Subquery:
             clinic_ids = bindparam("clinic_ids", type_=ARRAY(Uuid))
             statement = statement.where(Clinic.id == any_(clinic_ids))
         case CandidateSource.ALL_CLINICS if filters.has_text:
-            statement = statement.where(HAS_CHARACTERS)
+            statement = statement.where(HAS_NGRAMS)
     return statement.subquery()
 
 
@@ -128,9 +133,10 @@ def select_matches(filters: Filters, source: CandidateSource) -> Subquery:
         .where(candidates.c.is_match)
         .order_by(candidates.c.sort_key, candidates.c.id)
     )
-    if source is CandidateSource.FIRST_IN_ORDER:
-        matches_per_row = MAX_SLOT_LOOKUPS_PER_ROW if filters.requires_slot else 1
-        statement = statement.limit(ROW_LIMIT * matches_per_row)
+    if not filters.requires_slot:
+        statement = statement.limit(ROW_LIMIT)
+    elif source is CandidateSource.FIRST_IN_ORDER:
+        statement = statement.limit(ROW_LIMIT * MAX_SLOT_LOOKUPS_PER_ROW)
     return statement.subquery()
 
 
@@ -145,26 +151,47 @@ def select_next_slot(filters: Filters) -> Select[Any]:
     return statement.order_by(Slot.start).limit(literal_column("1")).correlate(Clinic)
 
 
+def convert_chord_to_meters(chord_length: ColumnElement[float]) -> ColumnElement[int]:
+    return (EARTH_DIAMETER_METERS * func.asin(func.least(1, chord_length * 0.5))).cast(Integer)
+
+
+def select_card(
+    filters: Filters, matches: Subquery, next_slot: LateralFromClause
+) -> LateralFromClause:
+    """Select the fields of `ClinicCard`."""
+    distance = convert_chord_to_meters(matches.c.sort_key) if filters.has_position else null()
+    thumbnail_url = func.replace(
+        bindparam("thumbnail_url_template"),
+        str(PLACEHOLDER_MEDIA_ID),
+        Clinic.photo_ids[1].cast(Text),
+    )
+    statement = select(
+        Clinic.id,
+        Clinic.name,
+        Clinic.area,
+        Clinic.time_zone.label("timeZone"),
+        thumbnail_url.label("thumbnailUrl"),
+        Clinic.specialties,
+        Clinic.has_private_room.label("hasPrivateRoom"),
+        HAS_FEMALE_STAFF.label("hasFemaleStaff"),
+        Clinic.min_price_yen.label("minPriceYen"),
+        format_timestamp(next_slot.c.start).label("nextSlotStart"),
+        distance.label("distanceMeters"),
+    )
+    return statement.correlate(Clinic, matches, next_slot).lateral()
+
+
 @cache
-def build_search_statement(filters: Filters, source: CandidateSource) -> Select[*tuple[Any, ...]]:
+def build_search_statement(filters: Filters, source: CandidateSource) -> Select[str, Any, str]:
+    """Select each card as JSON, followed by its sort key and id."""
     matches = select_matches(filters, source)
     next_slot = select_next_slot(filters).lateral()
+    card = select_card(filters, matches, next_slot)
     return (
-        select(
-            Clinic.id.cast(Text),
-            Clinic.name,
-            Clinic.area,
-            Clinic.time_zone.label("timeZone"),
-            Clinic.specialties,
-            Clinic.has_private_room.label("hasPrivateRoom"),
-            HAS_FEMALE_STAFF.label("hasFemaleStaff"),
-            Clinic.min_price_yen.label("minPriceYen"),
-            next_slot.c.start.label("nextSlotStart"),
-            Clinic.photo_ids[1].cast(Text).label("photoId"),
-            matches.c.sort_key.label("sortKey"),
-        )
+        select(serialize_row(card), matches.c.sort_key, matches.c.id.cast(Text))
         .join_from(matches, Clinic, Clinic.id == matches.c.id)
         .join(next_slot, true(), isouter=not filters.requires_slot)
+        .join(card, true())
         .order_by(matches.c.sort_key, matches.c.id)
         .limit(ROW_LIMIT)
     )

@@ -1,5 +1,6 @@
 import unicodedata
 from collections.abc import Iterable
+from itertools import pairwise
 
 import jaconv
 
@@ -16,6 +17,11 @@ def build_search_text(terms: Iterable[str]) -> str:
 
 def split_search_words(query: str) -> list[str]:
     return normalize_search_text(query).split()
+
+
+def split_ngrams(word: str) -> list[str]:
+    """Return the pairs of adjacent characters in `word`, or its only character."""
+    return [first + second for first, second in pairwise(word)] or [word]
 
 
 def build_like_pattern(word: str) -> str:

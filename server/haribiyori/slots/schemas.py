@@ -3,10 +3,9 @@ from datetime import date, datetime
 from uuid import UUID
 
 from pydantic import Field, field_validator
-from typing_extensions import TypedDict
 
 from haribiyori.pagination import PageParameters
-from haribiyori.schemas import Label, Minutes, Schema, Timestamp, UuidText
+from haribiyori.schemas import Label, Minutes, Schema, Timestamp
 from haribiyori.slots.models import SlotState
 
 MAX_BATCH_SIZE = 5000
@@ -51,10 +50,9 @@ class OpenSlotParameters(Schema):
     exclude_booking_id: UUID | None = None
 
 
-# A response holds hundreds of these, and a dictionary costs a fraction of a model.
-class OpenSlot(TypedDict):
-    id: UuidText
-    staffId: UuidText | None
+class OpenSlot(Schema):
+    id: UUID
+    staff_id: UUID | None
     start: datetime
 
 

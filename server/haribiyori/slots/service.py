@@ -1,68 +1,87 @@
 """The open times that the slot picker shows."""
 
 from functools import cache
-from typing import Any
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, Text, bindparam, select
+from sqlalchemy import Select, Subquery, and_, bindparam, func, null, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection
 
 from haribiyori.bookings.models import BookingSlot
 from haribiyori.clinics.models import Clinic, Menu
-from haribiyori.clock import get_now, get_today
+from haribiyori.clock import get_now
 from haribiyori.errors import NotFoundError
-from haribiyori.slots.availability import HAS_FEMALE_PRACTITIONER, match_bookable_start
-from haribiyori.slots.models import Slot
-from haribiyori.slots.schemas import OpenSlotPage, OpenSlotParameters
-
-SELECT_CLINIC_AND_MENU = (
-    select(Clinic.time_zone, Clinic.min_menu_minutes, Menu.minutes.label("menu_minutes"))
-    .outerjoin(Clinic.menus.and_(Menu.id == bindparam("menu_id"), ~Menu.is_archived))
-    .where(Clinic.id == bindparam("clinic_id"), Clinic.is_listed)
+from haribiyori.slots.availability import (
+    CLINIC_TODAY,
+    HAS_FEMALE_PRACTITIONER,
+    match_bookable_start,
 )
+from haribiyori.slots.models import Slot
+from haribiyori.slots.schemas import OpenSlotParameters
+from haribiyori.sql_json import format_timestamp, serialize_row
+
 SELECT_RELEASED_SLOT_IDS = select(BookingSlot.slot_id).where(
     BookingSlot.booking_id == bindparam("exclude_booking_id")
 )
 
 
-@cache
-def build_open_slots_statement(
-    *, has_staff: bool, female: bool, has_excluded_booking: bool
-) -> Select[*tuple[Any, ...]]:
+class Filters(NamedTuple):
+    has_staff: bool
+    has_excluded_booking: bool
+    female: bool
+
+
+def select_open_slots(filters: Filters) -> Subquery:
+    """Select the fields of `OpenSlot` for the clinic and menu of the enclosing statement."""
     is_bookable = match_bookable_start(
-        bindparam("menu_minutes", type_=Integer),
-        released_slot_ids=SELECT_RELEASED_SLOT_IDS if has_excluded_booking else None,
+        func.coalesce(Menu.minutes, Clinic.min_menu_minutes),
+        released_slot_ids=SELECT_RELEASED_SLOT_IDS if filters.has_excluded_booking else None,
     )
-    statement = select(Slot.id.cast(Text), Slot.staff_id.cast(Text), Slot.start).where(
-        Clinic.id == bindparam("clinic_id"), is_bookable
-    )
-    if has_staff:
+    statement = select(
+        Slot.id, Slot.staff_id.label("staffId"), format_timestamp(Slot.start).label("start")
+    ).where(is_bookable)
+    if filters.has_staff:
         statement = statement.where(Slot.staff_id == bindparam("staff_id"))
-    if female:
+    if filters.female:
         statement = statement.where(HAS_FEMALE_PRACTITIONER)
-    return statement.ext(distinct_on(Slot.start)).order_by(Slot.start)
+    statement = statement.ext(distinct_on(Slot.start)).order_by(Slot.start)
+    return statement.correlate(Clinic, Menu).subquery()
 
 
-async def list_open_slots(
+@cache
+def build_page_statement(filters: Filters) -> Select[UUID, str]:
+    items = func.array(select(select_open_slots(filters).table_valued()).scalar_subquery())
+    page = (
+        select(items.label("items"), null().label("nextCursor"), CLINIC_TODAY.label("today"))
+        .correlate(Clinic)
+        .lateral()
+    )
+    is_requested_menu = and_(
+        Menu.id == bindparam("menu_id"), Menu.clinic_id == Clinic.id, ~Menu.is_archived
+    )
+    return (
+        select(Menu.id, serialize_row(page))
+        .outerjoin_from(Clinic, Menu, is_requested_menu)
+        .join(page, true())
+        .where(Clinic.id == bindparam("clinic_id"), Clinic.is_listed)
+    )
+
+
+async def fetch_open_slots_json(
     connection: AsyncConnection, *, clinic_id: UUID, query: OpenSlotParameters
-) -> OpenSlotPage:
-    """List each bookable start of the next 14 days once."""
-    parameters = {"clinic_id": clinic_id, "now": get_now(), **query.model_dump()}
-    clinic = (await connection.execute(SELECT_CLINIC_AND_MENU, parameters)).one_or_none()
-    if clinic is None:
-        raise NotFoundError("Clinic", clinic_id)
-    if query.menu_id and clinic.menu_minutes is None:
-        raise NotFoundError("Menu", query.menu_id)
-
-    statement = build_open_slots_statement(
+) -> str:
+    """Return an `OpenSlotPage` that lists each bookable start of the next 14 days once."""
+    filters = Filters(
         has_staff=query.staff_id is not None,
-        female=query.female,
         has_excluded_booking=query.exclude_booking_id is not None,
+        female=query.female,
     )
-    parameters["menu_minutes"] = clinic.menu_minutes or clinic.min_menu_minutes
-    rows = (await connection.execute(statement, parameters)).all()
-    items = [{"id": id, "staffId": staff_id, "start": start} for id, staff_id, start in rows]
-    return OpenSlotPage.model_validate(
-        {"items": items, "nextCursor": None, "today": get_today(clinic.time_zone)}
-    )
+    parameters = {"clinic_id": clinic_id, "now": get_now(), **query.model_dump()}
+    row = (await connection.execute(build_page_statement(filters), parameters)).one_or_none()
+    if row is None:
+        raise NotFoundError("Clinic", clinic_id)
+    menu_id, page_json = row
+    if menu_id != query.menu_id:
+        raise NotFoundError("Menu", query.menu_id)
+    return page_json

@@ -1,6 +1,8 @@
 import pytest
 
 from haribiyori.clinics import administration
+from haribiyori.clinics.schemas import ClinicCard
+from haribiyori.pagination import Page
 from tests.support.clients import (
     build_tokyo_time,
     format_wall_time,
@@ -38,6 +40,9 @@ def search_ids(search_cards):
         ({"name": "Aoba", "area": "渋谷区"}, " 渋谷　aoba "),
         ({"address": "代官山町1-2"}, "代官山"),
         ({"keywords": ["中目黒駅"]}, "目黒"),
+        ({"name": "青葉堂"}, "青葉"),
+        ({"name": "青葉堂"}, "葉堂"),
+        ({"name": "青葉堂"}, "葉"),
         ({"name": "100% Care"}, "100%"),
         ({"name": "100% Care"}, "%"),
         ({"name": "a_b"}, "_"),
@@ -125,6 +130,22 @@ async def test_card_has_great_circle_distance(clinic, search_cards):
     [card] = await search_cards(**UMEDA)
 
     assert card["distanceMeters"] == pytest.approx(397_000, abs=1000)
+
+
+async def test_card_has_thumbnail_of_first_photo(clinic, search_cards):
+    photos = [read_json(await clinic.upload_image()) for _ in range(2)]
+    await clinic.put_profile(photoIds=[photo["id"] for photo in photos])
+
+    [card] = await search_cards()
+
+    assert card["thumbnailUrl"] == f"{photos[0]['url']}?variant=thumbnail"
+
+
+@pytest.mark.parametrize("position", [{}, UMEDA])
+async def test_response_equals_serialized_schema(client, slot, other_clinic, position):
+    body = read_json(await client.get("/clinics", params=position))
+
+    assert body == Page[ClinicCard].model_validate(body).model_dump(mode="json", by_alias=True)
 
 
 @pytest.mark.parametrize("position", [{}, UMEDA])

@@ -1,6 +1,13 @@
 import pytest
 
-from tests.support.clients import build_tokyo_time, format_wall_time, read_error, read_items
+from haribiyori.slots.schemas import OpenSlotPage
+from tests.support.clients import (
+    build_tokyo_time,
+    format_wall_time,
+    read_error,
+    read_items,
+    read_json,
+)
 
 
 @pytest.fixture
@@ -10,6 +17,37 @@ def list_open_times(client, clinic):
         return [format_wall_time(slot["start"]) for slot in read_items(response)]
 
     return fetch_times
+
+
+async def test_response_equals_serialized_schema(client, clinic, slot):
+    body = read_json(await client.get(f"/clinics/{clinic.id}/slots"))
+
+    assert body == OpenSlotPage.model_validate(body).model_dump(mode="json", by_alias=True)
+
+
+async def test_start_keeps_fractional_seconds(client, clinic):
+    published_slot = await clinic.put_slot("10:00:00.123456")
+
+    [open_slot] = read_items(await client.get(f"/clinics/{clinic.id}/slots"))
+
+    assert open_slot["start"] == published_slot["start"]
+
+
+async def test_today_uses_clinic_time_zone(client, clinic, time_machine):
+    now = build_tokyo_time("01:00")
+    time_machine.move_to(now.timestamp())
+
+    page = read_json(await client.get(f"/clinics/{clinic.id}/slots"))
+
+    assert page["today"] == now.date().isoformat()
+
+
+async def test_menu_of_other_clinic_is_not_found(client, clinic, other_clinic):
+    response = await client.get(
+        f"/clinics/{clinic.id}/slots", params={"menuId": other_clinic.menu["id"]}
+    )
+
+    assert read_error(response) == (404, "not_found")
 
 
 async def test_long_menu_needs_consecutive_slots(clinic, hour_menu, list_open_times):

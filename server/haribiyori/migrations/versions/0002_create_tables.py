@@ -104,9 +104,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("is_listed"),
     )
     op.create_index(
-        "ix_clinic_search_characters",
+        "ix_clinic_search_ngrams",
         "clinic",
-        [sa.literal_column("string_to_array(search_text, NULL::text)")],
+        [
+            sa.literal_column(
+                "string_to_array(regexp_replace(search_text, '.', '\\& \\& \\&', 'g'), ' ')"
+            )
+        ],
         unique=False,
         postgresql_using="gin",
     )
@@ -883,7 +887,7 @@ def downgrade() -> None:
     )
     op.drop_table("user_account")
     op.drop_index(op.f("ix_clinic_time_zone"), table_name="clinic")
-    op.drop_index("ix_clinic_search_characters", table_name="clinic", postgresql_using="gin")
+    op.drop_index("ix_clinic_search_ngrams", table_name="clinic", postgresql_using="gin")
     op.drop_index(
         op.f("ix_clinic_location"),
         table_name="clinic",

@@ -3,7 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, ValidatorFunctionWrapHandler, field_validator
 
-from haribiyori.questionnaires.answers import ANSWER_SCHEMAS, Answers, Choices
+from haribiyori.choices import Choices
+from haribiyori.questionnaires.answers import ANSWER_SCHEMAS, Answers
 from haribiyori.questionnaires.body_areas import BodyArea
 from haribiyori.questionnaires.models import VisitPurpose
 from haribiyori.schemas import PainScore, Schema

@@ -1,8 +1,8 @@
 import {cancelBooking, sendQuestionnaire} from '../../src/api/generated';
 import {answerAllQuestions, tapBodyDiagram} from '../support/questionnaire';
-import {bookDemoVisit, failRequests, test} from './fixtures';
+import {bookDemoVisit, failRequests, stallRequests, test} from './fixtures';
 
-const SEND_URL = /\/questionnaire$/;
+const QUESTIONNAIRE_URL = /\/questionnaire$/;
 
 function getExample(t, name) {
   return t(`questionnaire.examples.${name}`).replace(/^(e\.g\. |例：)/, '');
@@ -42,6 +42,7 @@ function sendEarlierQuestionnaire({patient, t}, booking) {
 test('questionnaire', async ({
   phone,
   page,
+  context,
   patient,
   demoClinics: [clinic],
   t,
@@ -105,12 +106,41 @@ test('questionnaire', async ({
   await captureScreen('questionnaire-previous', useButton);
   await useButton.click();
   await answerAllQuestions(phone, t('questionnaire.choices.no'));
-  await failRequests(page, SEND_URL);
+  await context.setOffline(true);
+  await captureScreen(
+    'questionnaire-offline',
+    phone.getText(t('common.offline')),
+  );
+  await context.setOffline(false);
+  await failRequests(page, QUESTIONNAIRE_URL);
   await sendButton.click();
   await captureScreen('questionnaire-failed', retryButton);
-  await page.unroute(SEND_URL);
+  await stallRequests(page, QUESTIONNAIRE_URL);
   await sendButton.click();
+  await captureScreen('questionnaire-sending', page.getByRole('progressbar'));
+  await page.unroute(QUESTIONNAIRE_URL);
   await captureScreen('questionnaire-sent', doneButton);
+});
+
+test('sent questionnaire without data', async ({
+  phone,
+  page,
+  patient,
+  demoClinics: [clinic],
+  t,
+  captureScreen,
+}) => {
+  const booking = await bookDemoVisit(patient, clinic);
+  await sendEarlierQuestionnaire({patient, t}, booking);
+  await stallRequests(page, QUESTIONNAIRE_URL);
+  await openQuestionnaire({phone, patient, t}, booking);
+  await captureScreen('questionnaire-loading', page.getByRole('progressbar'));
+  await failRequests(page, QUESTIONNAIRE_URL);
+  await openQuestionnaire({phone, patient, t}, booking);
+  await captureScreen(
+    'questionnaire-error',
+    phone.getText(t('common.loadFailed')),
+  );
 });
 
 test('questionnaire of a cancelled booking', async ({

@@ -40,6 +40,25 @@ test('self-care loading', async ({phone, page, t, captureScreen}) => {
   await captureScreen('self-care-loading', page.getByRole('progressbar'));
 });
 
+test('article error', async ({phone, page, t, captureScreen}) => {
+  await failRequests(page, DETAIL_URL);
+  await phone.openTab(t('common.tabs.SelfCare'));
+  await phone.getText(t('articles.notReviewed')).click();
+  await captureScreen('article-error', phone.getText(t('common.loadFailed')));
+});
+
+test('missing images', async ({phone, page, t, captureScreen}) => {
+  const featuredCard = phone.getButton(new RegExp(t('articles.notReviewed')));
+  await failRequests(page, /\/media\//);
+  await phone.openTab(t('common.tabs.SelfCare'));
+  await captureScreen('self-care-missing-images', featuredCard);
+  await featuredCard.click();
+  await captureScreen(
+    'article-missing-images',
+    page.getByLabel(t('common.photoUnavailable')),
+  );
+});
+
 test('article loading', async ({phone, page, t, captureScreen}) => {
   await stallRequests(page, DETAIL_URL);
   await phone.openTab(t('common.tabs.SelfCare'));

@@ -4,7 +4,7 @@ import {useTheme} from '../../../theme/useTheme';
 import type {Position} from './chartLayout';
 import type {SeriesName} from './painPoints';
 
-export const MARKER_RADIUS = 4.5;
+export const MARKER_RADIUS = 5;
 
 export const SERIES_COLORS: Record<SeriesName, ColorName> = {
   before: 'sports',
@@ -26,14 +26,19 @@ export function SeriesMarker({series, x, y, radius}: Props) {
       />
     );
   }
+  const ringWidth = radius * 0.4;
+  if (series === 'after') {
+    // The disc fits inside the ring, so both show when a visit's two scores are equal.
+    return <Circle cx={x} cy={y} r={radius - ringWidth / 2} fill={color} />;
+  }
   return (
     <Circle
       cx={x}
       cy={y}
       r={radius}
-      fill={series === 'after' ? color : colors.card}
+      fill={colors.card}
       stroke={color}
-      strokeWidth={radius * 0.4}
+      strokeWidth={ringWidth}
     />
   );
 }

@@ -8,7 +8,7 @@ import {listVisits} from './painPoints';
 const MAX_DAY_AXIS_DURATION_MS = 150 * DAY_MS;
 const MIN_MONTH_DURATION_MS = 28 * DAY_MS;
 const MONTH_STEPS = [1, 2, 3, 4, 6];
-const DAY_LABEL_WIDTH = 50;
+const DAY_LABEL_WIDTH = 56;
 export const MONTH_LABEL_WIDTH = 68;
 
 export type Tick = {x: number; label: string};

@@ -1,4 +1,3 @@
-import ImageOff from 'lucide-react-native/icons/image-off';
 import {useTranslation} from 'react-i18next';
 import {
   ActivityIndicator,
@@ -7,14 +6,17 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import Logo from '../assets/logo.svg';
 import {usePrivatePhoto, type PrivatePhoto} from '../hooks/privatePhotos';
 import {useTheme} from '../theme/useTheme';
-import {Icon} from './Icon';
+import {AppText} from './AppText';
 import {Column} from './Layout';
+
+const LOGO_SIZE = 56;
 
 type Props = {photo: PrivatePhoto; label: string; style: StyleProp<ViewStyle>};
 
-/** A chat or record photo, shown from the account's files so that it also opens offline. */
+/** A photo that is shown from the account's files so that it also opens offline. */
 export function PrivateImage({photo, label, style}: Props) {
   const {t} = useTranslation();
   const {colors} = useTheme();
@@ -22,7 +24,16 @@ export function PrivateImage({photo, label, style}: Props) {
   const placeholder = isFetching ? (
     <ActivityIndicator color={colors.primary} />
   ) : (
-    <Icon icon={ImageOff} size={28} color="linkText" />
+    <>
+      <Logo width={LOGO_SIZE} height={LOGO_SIZE} color={colors.primary} />
+      <AppText
+        centered
+        variant="caption"
+        color="linkText"
+        style={styles.caption}>
+        {t('common.photoUnavailable')}
+      </AppText>
+    </>
   );
 
   return (
@@ -32,6 +43,7 @@ export function PrivateImage({photo, label, style}: Props) {
       aria-label={uri || isFetching ? label : t('common.photoUnavailable')}
       align="center"
       justify="center"
+      gap={4}
       style={[styles.frame, {backgroundColor: colors.primaryTint}, style]}>
       {uri ? (
         <Image source={{uri}} style={StyleSheet.absoluteFill} />
@@ -42,4 +54,7 @@ export function PrivateImage({photo, label, style}: Props) {
   );
 }
 
-const styles = StyleSheet.create({frame: {overflow: 'hidden'}});
+const styles = StyleSheet.create({
+  frame: {overflow: 'hidden'},
+  caption: {paddingHorizontal: 8},
+});

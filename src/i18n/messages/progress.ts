@@ -46,14 +46,14 @@ export const ja: Japanese<typeof en> = {
     notDue: '経過を報告する',
     sentToday: '経過報告を送信済み',
   },
-  question: '今日の調子はいかがですか',
+  question: '今日の調子はいかがですか？',
   interval_other: '{{clinic}}へ{{count}}日ごとにご報告ください。',
-  pain: '今の痛み',
+  pain: '現在の痛み',
   painRequired: '痛みの強さを0〜10から選んでください。',
   trends: {
-    lower: '{{date}}の報告より{{difference}}下がりました',
+    lower: '{{date}}より{{difference}}段階下がりました',
     same: '{{date}}の報告と同じです',
-    higher: '{{date}}の報告より{{difference}}上がりました',
+    higher: '{{date}}より{{difference}}段階上がりました',
   },
   symptomsTitle: '気になる症状',
   symptoms: {
@@ -70,9 +70,9 @@ export const ja: Japanese<typeof en> = {
   alreadySent: '本日は送信済みです',
   thanksTitle: 'ありがとうございます',
   thanksMessage:
-    '本日の報告は{{clinic}}に届いています。次の報告は明日から送信できます。',
+    '本日の報告は{{clinic}}に届いています。\n次の報告は明日から送信できます。',
   offTitle: '経過報告は受付停止中です',
-  offMessage: 'この鍼灸院では現在、経過報告を受け付けていません。',
+  offMessage: 'この鍼灸院では現在、\n経過報告を受け付けていません。',
   history: 'これまでの報告',
-  historyFailed: 'これまでの報告を読み込めませんでした。もう一度試す',
+  historyFailed: '過去の報告を読み込めませんでした。\nタップして再読み込み',
 };

@@ -175,7 +175,7 @@ export const ja: Japanese<typeof en> = {
     '送信済みの回答は変更できません。変更がある場合は、鍼灸院へお知らせください。',
   messageClinic: '鍼灸院に連絡する',
   closedTitle: '受付を終了したご予約です',
-  closedMessage: '問診票は、来院前のご予約にのみ送信できます。',
+  closedMessage: '問診票は、ご来院前にのみ送信できます。',
   steps: {
     purpose: {
       title: 'ご来院の目的',
@@ -209,7 +209,7 @@ export const ja: Japanese<typeof en> = {
     history: 'これまでの病気・けが・手術',
     medications: '服用中のお薬・サプリメント',
     pregnancy: '妊娠中、またはその可能性がありますか？',
-    pacemaker: 'ペースメーカーなどの医療機器を体内に入れていますか？',
+    pacemaker: '体内にペースメーカーなどの機器はありますか？',
     bloodThinners: '血液をサラサラにするお薬を飲んでいますか？',
     metalAllergy: '金属アレルギーはありますか？',
     fainting: '注射や鍼で気を失ったことはありますか？',

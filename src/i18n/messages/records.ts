@@ -10,6 +10,7 @@ export const en = {
       'Give your clinic the e-mail that you signed up with, and the records it shares appear here.\n{{email}}',
     linked:
       'Your clinic is linked. A record appears here once your practitioner shares it.',
+    book: 'Book a visit',
     copyEmail: 'Copy my e-mail',
     emailCopied: 'E-mail copied',
   },
@@ -65,13 +66,14 @@ export const en = {
 export const ja: Japanese<typeof en> = {
   guestTitle: '施術の経過を確認',
   guestMessage:
-    'ログインすると、毎回の施術内容や痛みの変化をご覧いただけます。',
+    'ログインすると、毎回の施術内容や\n痛みの変化をご覧いただけます。',
   empty: {
     title: '施術記録はまだありません',
     unlinked:
-      'ご登録のメールアドレスを鍼灸院にお伝えください。共有された記録がここに表示されます。\n{{email}}',
+      '記録を受け取るには、鍼灸院に\n次のメールアドレスをお伝えください。\n{{email}}',
     linked:
-      '鍼灸院との連携は完了しています。担当者が記録を共有すると、ここに表示されます。',
+      '鍼灸院との連携は完了しています。\n共有された記録がここに表示されます。',
+    book: '施術を予約する',
     copyEmail: 'メールアドレスをコピー',
     emailCopied: 'メールアドレスをコピーしました',
   },

@@ -31,7 +31,10 @@ function AlreadySentFooter() {
   );
 }
 
-export function ProgressReportScreen({route}: ScreenProps<'ProgressReport'>) {
+export function ProgressReportScreen({
+  navigation,
+  route,
+}: ScreenProps<'ProgressReport'>) {
   const {t} = useTranslation();
   const {clinicId} = route.params;
   const now = useNow();
@@ -57,6 +60,7 @@ export function ProgressReportScreen({route}: ScreenProps<'ProgressReport'>) {
             illustration={RecordsIllustration}
             title={t('progress.offTitle')}
             message={t('progress.offMessage')}
+            action={{label: t('common.close'), onPress: navigation.goBack}}
           />
           <ReportHistory clinicId={clinicId} />
         </ScrollContent>

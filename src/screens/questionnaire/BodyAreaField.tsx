@@ -12,7 +12,7 @@ import {toggleChoice} from './answers';
 import {BodyAreaSheet} from './BodyAreaSheet';
 import {BodyDiagram} from './BodyDiagram';
 
-const DIAGRAM_HEIGHT = 390;
+const DIAGRAM_HEIGHT = 384;
 
 type Props = {value: BodyArea[] | undefined; onChange(value: BodyArea[]): void};
 
@@ -46,6 +46,12 @@ export function BodyAreaField({value = [], onChange}: Props) {
         </Row>
       </Card>
       <Row wrap>
+        <Chip
+          hasOptions
+          role="button"
+          label={t('questionnaire.body.chooseFromList')}
+          onPress={() => setIsListOpen(true)}
+        />
         {value.map(area => (
           <Chip
             key={area}
@@ -54,11 +60,6 @@ export function BodyAreaField({value = [], onChange}: Props) {
             onPress={() => toggleArea(area)}
           />
         ))}
-        <Chip
-          role="button"
-          label={t('questionnaire.body.chooseFromList')}
-          onPress={() => setIsListOpen(true)}
-        />
       </Row>
       <BodyAreaSheet
         visible={isListOpen}

@@ -92,6 +92,6 @@ const createStyles = ({colors}: Theme) =>
     photo: {
       aspectRatio: 0.85,
       borderRadius: radius.control,
-      backgroundColor: colors.fillBackground,
+      backgroundColor: colors.primaryTint,
     },
   });

@@ -1,13 +1,16 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import type {LinkRead} from '../../api/generated';
 import RecordsIllustration from '../../assets/illustrations/records.svg';
 import {EmptyState} from '../../components/EmptyState';
 import {useDevice} from '../../context/DeviceContext';
 import {showToast} from '../../utils/toasts';
 
-type Props = {email: string; isLinked: boolean};
+type Props = {email: string; link: LinkRead | undefined};
 
-export function EmptyRecords({email, isLinked}: Props) {
+export function EmptyRecords({email, link}: Props) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {clipboard} = useDevice();
 
   function copyEmail() {
@@ -15,8 +18,15 @@ export function EmptyRecords({email, isLinked}: Props) {
     showToast({type: 'success', title: t('records.empty.emailCopied')});
   }
 
-  const nextStep = isLinked
-    ? {message: t('records.empty.linked')}
+  const nextStep = link
+    ? {
+        message: t('records.empty.linked'),
+        action: {
+          label: t('records.empty.book'),
+          onPress: () =>
+            navigation.navigate('ClinicDetail', {clinicId: link.clinicId}),
+        },
+      }
     : {
         message: t('records.empty.unlinked', {email}),
         action: {label: t('records.empty.copyEmail'), onPress: copyEmail},

@@ -44,6 +44,7 @@ export function RecordDetailScreen({
             illustration={RecordsIllustration}
             title={t('records.detail.unsharedTitle')}
             message={t('records.detail.unsharedMessage')}
+            action={{label: t('common.close'), onPress: navigation.goBack}}
           />
         </ScrollContent>
       </Screen>

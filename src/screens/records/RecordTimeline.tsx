@@ -72,7 +72,7 @@ export function RecordTimeline({email}: {email: string}) {
           <CardListSkeleton imageSize={40} />
         </>
       }
-      empty={<EmptyRecords email={email} isLinked={links.length > 0} />}
+      empty={<EmptyRecords email={email} link={selectedLink ?? links[0]} />}
     />
   );
 }

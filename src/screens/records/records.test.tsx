@@ -30,6 +30,19 @@ it('offers to copy the sign-up e-mail when no clinic is linked', async () => {
   expect(clipboard.copyText).toHaveBeenCalledWith('patient@example.com');
 });
 
+it('leads a linked patient without records to their clinic', async () => {
+  fakeServer.setList('GET /links', [buildLink()]);
+  fakeServer.setResponse('GET /clinics/clinic-1', buildClinic());
+  await openRecords([]);
+
+  await pressButton('Book a visit');
+
+  expect(navigationRef.getCurrentRoute()).toMatchObject({
+    name: 'ClinicDetail',
+    params: {clinicId: 'clinic-1'},
+  });
+});
+
 it('leads an unverified patient to verification', async () => {
   await openRecords([], {user: buildUser({isVerified: false})});
 

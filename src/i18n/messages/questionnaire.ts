@@ -11,7 +11,7 @@ export const en = {
   optional: '{{label}} (optional)',
   required: 'Please answer this question.',
   noAnswer: 'No answer',
-  finalNotice: 'Your answers cannot be changed after you send them.',
+  finalNotice: 'Answers cannot be changed after sending.',
   sent: 'Sent to {{clinic}} on {{date}}',
   sentHint:
     'Sent answers cannot be changed. If something is different now, tell the clinic.',

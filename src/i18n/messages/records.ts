@@ -71,8 +71,7 @@ export const ja: Japanese<typeof en> = {
     title: '施術記録はまだありません',
     unlinked:
       '記録を受け取るには、鍼灸院に\n次のメールアドレスをお伝えください。\n{{email}}',
-    linked:
-      '鍼灸院との連携は完了しています。\n共有された記録がここに表示されます。',
+    linked: '鍼灸院との連携は完了しています。\n記録の共有をお待ちください。',
     book: '施術を予約する',
     copyEmail: 'メールアドレスをコピー',
     emailCopied: 'メールアドレスをコピーしました',

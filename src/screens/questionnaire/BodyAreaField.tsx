@@ -5,6 +5,7 @@ import {BODY_SIDES, type BodySide} from '../../assets/bodyPaths';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Chip} from '../../components/Chip';
+import {HorizontalScroll} from '../../components/HorizontalScroll';
 import {Column, Row} from '../../components/Layout';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {CARD_GAP} from '../../theme/tokens';
@@ -45,7 +46,7 @@ export function BodyAreaField({value = [], onChange}: Props) {
           <DirectionLabel direction={side === 'front' ? 'left' : 'right'} />
         </Row>
       </Card>
-      <Row wrap>
+      <HorizontalScroll>
         <Chip
           hasOptions
           role="button"
@@ -60,7 +61,7 @@ export function BodyAreaField({value = [], onChange}: Props) {
             onPress={() => toggleArea(area)}
           />
         ))}
-      </Row>
+      </HorizontalScroll>
       <BodyAreaSheet
         visible={isListOpen}
         selectedAreas={value}

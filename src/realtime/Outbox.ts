@@ -190,7 +190,7 @@ export class Outbox extends Observable {
       action: isRefused
         ? undefined
         : {
-            label: i18n.t('common.retry'),
+            label: i18n.t('chat.retry'),
             onPress: () => this.retryMessage(message),
           },
     });

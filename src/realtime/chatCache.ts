@@ -1,5 +1,5 @@
 /** The chat queries, and the updates that socket events and acknowledgements make to them. */
-import {queryOptions} from '@tanstack/react-query';
+import {queryOptions, type QueryKey} from '@tanstack/react-query';
 import type {AccountScope} from '../account/AccountScope';
 import {
   listMessages,
@@ -62,9 +62,13 @@ export function getCachedThreads({queryClient}: AccountScope): ThreadRead[] {
   return queryClient.getQueryData(chatKeys.threads) ?? [];
 }
 
-async function refetchThreads({queryClient}: AccountScope): Promise<void> {
-  await queryClient.cancelQueries({queryKey: chatKeys.threads});
-  await queryClient.invalidateQueries({queryKey: chatKeys.threads});
+/** Cancels a request in flight first, because its response may predate the change. */
+export async function refetchAfterChange(
+  {queryClient}: AccountScope,
+  queryKey: QueryKey,
+): Promise<void> {
+  await queryClient.cancelQueries({queryKey});
+  await queryClient.invalidateQueries({queryKey});
 }
 
 function updateThread(
@@ -83,9 +87,8 @@ function updateThread(
       ),
     );
   }
-  // A response in flight may predate the update, and would undo it.
   if (!isCached || queryClient.isFetching({queryKey: chatKeys.threads})) {
-    refetchThreads(account);
+    refetchAfterChange(account, chatKeys.threads);
   }
 }
 
@@ -109,6 +112,7 @@ export function cacheMessage(
   );
   const hasGap = message.sequence > (cachedMessages?.[0]?.sequence ?? 0) + 1;
   if (hasGap) {
+    // Unlike an invalidation, this also fills the gap of a thread that is not open.
     queryClient
       .cancelQueries({queryKey: query.queryKey})
       .then(() => queryClient.prefetchQuery(query));

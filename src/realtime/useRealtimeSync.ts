@@ -8,6 +8,7 @@ import {
   cacheReadReceipt,
   cacheUnreadCount,
   chatKeys,
+  refetchAfterChange,
 } from './chatCache';
 import type {ApiSocket} from './socket';
 import {useChatServices} from './useChatServices';
@@ -27,11 +28,11 @@ const LIVE_QUERY_KEYS: Record<ResourceName | keyof typeof chatKeys, QueryKey> =
 
 /** Keeps the live queries current. Returns a function that stops it. */
 function syncQueries(account: AccountScope, socket: ApiSocket): () => void {
-  const invalidateQueries = (queryKey: QueryKey) =>
-    account.queryClient.invalidateQueries({queryKey});
   const refetchLiveQueries = () => {
     if (focusManager.isFocused()) {
-      Object.values(LIVE_QUERY_KEYS).forEach(invalidateQueries);
+      for (const queryKey of Object.values(LIVE_QUERY_KEYS)) {
+        account.queryClient.invalidateQueries({queryKey});
+      }
     }
   };
 
@@ -41,7 +42,9 @@ function syncQueries(account: AccountScope, socket: ApiSocket): () => void {
     .on('message:new', message => cacheMessage(account, message))
     .on('thread:read', receipt => cacheReadReceipt(account, receipt))
     .on('thread:unread', count => cacheUnreadCount(account, count))
-    .on('resource:changed', ({resource}) => invalidateQueries([resource]));
+    .on('resource:changed', ({resource}) =>
+      refetchAfterChange(account, LIVE_QUERY_KEYS[resource]),
+    );
 
   return () => {
     clearInterval(refetchTimer);

@@ -11,13 +11,16 @@ import {Column, Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {CARD_GAP, radius, type Theme} from '../../theme/tokens';
 import {useStyles} from '../../theme/useTheme';
-import {getWallClock, type LocalDate} from '../../utils/dates';
+import {addDays, getWallClock, type LocalDate} from '../../utils/dates';
 import {
   findRelativeDayName,
   formatDatePart,
   joinDetails,
 } from '../../utils/format';
 import {isOwnMessage, type Conversation} from './conversations';
+
+/** A month and a day without the year are unambiguous for this long. */
+const RECENT_DAY_COUNT = 300;
 
 type Props = {
   conversation: Conversation;
@@ -31,10 +34,10 @@ function formatSentAt(sentAt: string, today: LocalDate): string {
   if (date === today) {
     return time;
   }
-  const isCurrentYear = date.slice(0, 4) === today.slice(0, 4);
+  const isRecent = date > addDays(today, -RECENT_DAY_COUNT);
   return (
     findRelativeDayName(date, today) ??
-    formatDatePart(date, isCurrentYear ? 'monthDay' : 'monthWithYear')
+    formatDatePart(date, isRecent ? 'monthDay' : 'monthWithYear')
   );
 }
 

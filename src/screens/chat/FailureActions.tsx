@@ -1,6 +1,8 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AppText} from '../../components/AppText';
+import {ConfirmSheet} from '../../components/ConfirmSheet';
 import {IconLabel} from '../../components/IconLabel';
 import {Column, Row} from '../../components/Layout';
 import {TextButton} from '../../components/TextButton';
@@ -13,15 +15,16 @@ export function FailureActions({message}: {message: OutboxMessage}) {
   const {t} = useTranslation();
   const {outbox} = useChatServices();
   const isOnline = useIsOnline();
+  const [isConfirming, setIsConfirming] = useState(false);
 
   function retryMessage() {
     hideToast();
     outbox.retryMessage(message);
   }
 
-  function deleteMessage() {
+  function requestDeletion() {
     hideToast();
-    outbox.deleteMessage(message);
+    setIsConfirming(true);
   }
 
   return (
@@ -32,7 +35,7 @@ export function FailureActions({message}: {message: OutboxMessage}) {
         </IconLabel>
         {!message.refusalReason && (
           <TextButton
-            label={t('common.retry')}
+            label={t('chat.retry')}
             aria-label={t('chat.retryMessage')}
             disabled={!isOnline}
             onPress={retryMessage}
@@ -41,7 +44,7 @@ export function FailureActions({message}: {message: OutboxMessage}) {
         <TextButton
           label={t('chat.delete')}
           color="text"
-          onPress={deleteMessage}
+          onPress={requestDeletion}
         />
       </Row>
       {message.refusalReason && (
@@ -49,6 +52,15 @@ export function FailureActions({message}: {message: OutboxMessage}) {
           {message.refusalReason}
         </AppText>
       )}
+      <ConfirmSheet
+        visible={isConfirming}
+        title={t('chat.deletion.title')}
+        message={t('chat.deletion.message')}
+        confirmLabel={t('chat.deletion.confirm')}
+        dismissLabel={t('chat.deletion.keep')}
+        onConfirm={() => outbox.deleteMessage(message)}
+        onClose={() => setIsConfirming(false)}
+      />
     </Column>
   );
 }

@@ -125,6 +125,7 @@ export function MessageList({
           setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
         maintainVisibleContentPosition={SCROLL_ANCHOR}
+        keyboardDismissMode="interactive"
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

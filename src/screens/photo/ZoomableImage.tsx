@@ -82,7 +82,9 @@ export function ZoomableImage({uri, label}: {uri: string; label: string}) {
         style={styles.frame}>
         <Animated.View style={[styles.fill, zoomStyle]}>
           <Image
-            alt={label}
+            accessible
+            role="img"
+            aria-label={label}
             source={{uri}}
             resizeMode="contain"
             style={styles.fill}

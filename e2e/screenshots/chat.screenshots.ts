@@ -26,6 +26,11 @@ function blockSocket(page) {
   return page.routeWebSocket(/socket\.io/, socket => socket.close());
 }
 
+/** Resolves to the unanswered route of the next message that the app sends. */
+function holdNextSend(page) {
+  return new Promise(resolve => page.route(/\/messages$/, resolve));
+}
+
 test('list, conversation and photo viewer, online and offline', async ({
   stack,
   phone,
@@ -116,9 +121,7 @@ test('sending and failed', async ({
   await openChatList(phone, patient, t);
   await getConversation(phone, aoba).click();
   await phone.getText(TEXTS[language].answer).waitFor();
-  const stalledRoute = new Promise(resolve =>
-    page.route(/\/messages$/, resolve),
-  );
+  const firstSend = holdNextSend(page);
   await phone
     .getField(t('chat.composer.message'))
     .fill(TEXTS[language].followUp);
@@ -127,13 +130,16 @@ test('sending and failed', async ({
     'chat-thread-sending',
     phone.getText(t('chat.statuses.sending')),
   );
-  await (await stalledRoute).abort();
+  await (await firstSend).abort();
   await captureScreen(
     'chat-thread-failed',
     phone.getText(t('chat.statuses.failed')),
   );
+  const secondSend = holdNextSend(page);
+  await phone.getButton(t('chat.retryMessage')).click();
   await phone.getButton(t('common.back')).click();
-  await captureScreen('chat-list-failed', getConversation(phone, aoba));
+  await (await secondSend).abort();
+  await captureScreen('chat-list-failed', phone.getText(t('chat.textNotSent')));
   await getConversation(phone, aoba).click();
   await phone.getButton(t('chat.delete')).click();
   await captureScreen(
@@ -145,7 +151,6 @@ test('sending and failed', async ({
 test('refused photo', async ({
   stack,
   phone,
-  page,
   patient,
   demoClinics: [aoba],
   t,

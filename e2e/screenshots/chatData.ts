@@ -4,7 +4,7 @@ import {markClinicThreadRead, uploadMedia} from '../../src/api/generated';
 import {openTestThread} from '../support/chat';
 
 export const LONG_CLINIC_NAME =
-  '医療法人社団やすらぎ会 東洋医学はり・きゅう総合治療院 恵比寿ガーデンプレイス前分院';
+  '医療法人社団やすらぎ会 東洋医学はり・きゅう総合治療院 恵比寿駅前さくら通り分院';
 
 export const TEXTS = {
   en: {

@@ -21,6 +21,17 @@ beforeEach(async () => {
   device = await renderThread();
 });
 
+/** Returns a function that answers the next upload. Later uploads succeed at once. */
+function holdNextUpload() {
+  let resolveUpload;
+  const heldResponse = new Promise(resolve => (resolveUpload = resolve));
+  fakeServer.setHandler(
+    'POST /media',
+    jest.fn(() => [201, buildMedia()]).mockReturnValueOnce(heldResponse),
+  );
+  return response => act(async () => resolveUpload(response));
+}
+
 describe('delivery', () => {
   it('shows Sending until the acknowledgement', async () => {
     fakeSocketServer.setHandler('message:send', stallResponse);
@@ -51,15 +62,11 @@ describe('delivery', () => {
   });
 
   it('sends a text after the photo that precedes it', async () => {
-    let finishUpload;
-    fakeServer.setHandler(
-      'POST /media',
-      () => new Promise(resolve => (finishUpload = resolve)),
-    );
+    const finishUpload = holdNextUpload();
     await sendPhoto(device);
     await sendText('It hurts here');
 
-    await act(async () => finishUpload([201, buildMedia()]));
+    await finishUpload([201, buildMedia()]);
 
     await waitFor(() =>
       expect(thread.messages).toMatchObject([
@@ -143,6 +150,17 @@ describe('photo', () => {
     ).toBeOnTheScreen();
   });
 
+  it('offers Retry in a toast when the upload fails after leaving the thread', async () => {
+    const finishUpload = holdNextUpload();
+    await sendPhoto(device);
+    await pressButton('Back');
+    await finishUpload([500, {code: 'internal_error'}]);
+
+    await pressButton('Retry');
+
+    await waitFor(() => expect(thread.messages).toHaveLength(1));
+  });
+
   it('deletes the draft file once the photo is sent', async () => {
     await sendPhoto(device);
 
@@ -156,7 +174,7 @@ describe('photo', () => {
   ])('stays queued for Retry after status %i', async (status, code) => {
     fakeServer.setError('POST /media', status, code);
     await sendPhoto(device);
-    await screen.findByText('Your photo was not sent');
+    await screen.findByText('Not sent');
     fakeServer.setResponse('POST /media', buildMedia(), 201);
 
     await pressButton('Retry this message');

@@ -7,13 +7,12 @@ import {
 } from '../api/errors';
 import type {ClinicSummary, MessageRead} from '../api/generated';
 import type {FileStorage} from '../device/DeviceServices';
-import {i18n} from '../i18n';
 import {getErrorMessage} from '../utils/errorMessages';
 import {Observable} from '../utils/Observable';
 import {createTaskQueue} from '../utils/taskQueue';
-import {showToast} from '../utils/toasts';
 import {cacheMessage, cacheThread, getCachedThreads} from './chatCache';
 import type {ChatClient} from './ChatClient';
+import {announceSendFailure} from './sendFailure';
 
 export const OUTBOX_DRAFT_NAME = 'chat/outbox';
 
@@ -29,6 +28,13 @@ export type DraftPhoto = {
 
 export type MessageContent = {text: string; photo?: DraftPhoto};
 
+export type SendFailure = {
+  /** The server's error in the patient's words. A network failure has none. */
+  reason?: string;
+  /** The server refused the message, which a retry cannot change. */
+  isPermanent: boolean;
+};
+
 export type OutboxMessage = MessageContent & {
   clientMessageId: string;
   clinic: ChatClinic;
@@ -36,8 +42,7 @@ export type OutboxMessage = MessageContent & {
   status: 'sending' | 'failed';
   /** The upload of `photo`, which a retry does not repeat. */
   mediaId?: string;
-  /** Set when the server refused the message, which a retry cannot change. */
-  refusalReason?: string;
+  failure?: SendFailure;
 };
 
 /** Stores the patient's messages until the server has them, and sends them in order. */
@@ -177,22 +182,12 @@ export class Outbox extends Observable {
     if (!this.isStarted || getErrorCode(error) === 'unauthorized') {
       return;
     }
-    const isRefused = isPermanentError(error);
+    const failure = {
+      reason: getErrorCode(error) && getErrorMessage(error),
+      isPermanent: isPermanentError(error),
+    };
     this.uploadFractions.delete(message.clientMessageId);
-    this.updateMessage(message.clientMessageId, {
-      status: 'failed',
-      refusalReason: isRefused ? getErrorMessage(error) : undefined,
-    });
-    showToast({
-      type: 'error',
-      title: i18n.t(message.photo ? 'chat.photoNotSent' : 'chat.textNotSent'),
-      message: getErrorCode(error) && getErrorMessage(error),
-      action: isRefused
-        ? undefined
-        : {
-            label: i18n.t('chat.retry'),
-            onPress: () => this.retryMessage(message),
-          },
-    });
+    this.updateMessage(message.clientMessageId, {status: 'failed', failure});
+    announceSendFailure(message, failure, () => this.retryMessage(message));
   }
 }

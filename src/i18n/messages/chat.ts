@@ -11,7 +11,8 @@ export const en = {
   },
   intro: {
     title: 'What would you like to know?',
-    message: 'The clinic replies here. It never sees your e-mail address.',
+    message:
+      'The clinic replies here. Chat shares none of your contact details.',
     starters: 'Tap a question to send it',
   },
   starters: {
@@ -65,15 +66,15 @@ export const en = {
 export const ja: Japanese<typeof en> = {
   list: {
     emptyTitle: 'メッセージはまだありません',
-    emptyMessage: 'はじめての来院前でも、気になることを鍼灸院に相談できます。',
+    emptyMessage: 'はじめての来院前でも、\n気になることを相談できます。',
     guestTitle: '来院前に相談できます',
-    guestMessage: 'ログインすると、連絡先を伝えずに鍼灸院とチャットできます。',
+    guestMessage:
+      'ログインすると、連絡先を伝えずに\n鍼灸院とチャットできます。',
     ownPreview: 'あなた：{{text}}',
   },
   intro: {
     title: 'お気軽にご相談ください',
-    message:
-      '返信はこの画面に届きます。メールアドレスは鍼灸院に表示されません。',
+    message: '返信はこの画面に届きます。\n連絡先を伝える必要はありません。',
     starters: 'よくある質問（タップで送信）',
   },
   starters: {
@@ -83,14 +84,13 @@ export const ja: Japanese<typeof en> = {
     visitCount: '何回くらい通えばよいですか？',
     family: '家族と一緒に伺えますか？',
   },
-  emergencyNotice:
-    'チャットでは緊急の対応はできません。緊急時は119番に電話してください。',
+  emergencyNotice: '緊急時はチャットを使わず、\n119番に電話してください。',
   composer: {
     message: 'メッセージを入力',
     send: '送信',
     attachPhoto: '写真を添付',
     removePhoto: '添付を取り消す',
-    photoHint: '写真はこの鍼灸院にだけ届きます。',
+    photoHint: 'この鍼灸院にだけ届きます',
     photosDenied: '写真へのアクセスを許可してください',
     pickerFailed: '写真を開けませんでした。別の写真をお試しください。',
   },
@@ -106,14 +106,14 @@ export const ja: Japanese<typeof en> = {
   photoFrom: '{{senderName}}が送信した写真',
   unsentPhoto: '送信する写真',
   uploading: '写真をアップロード中',
-  textNotSent: 'メッセージを送信できませんでした',
+  textNotSent: '送信できませんでした',
   photoNotSent: '写真を送信できませんでした',
   retry: '再送信',
   retryMessage: 'このメッセージを再送信',
   delete: '削除',
   deletion: {
     title: 'メッセージを削除しますか？',
-    message: '削除したメッセージは送信されず、元に戻せません。',
+    message: 'まだ送信されていません。\n削除すると元に戻せません。',
     confirm: '削除する',
     keep: 'キャンセル',
   },

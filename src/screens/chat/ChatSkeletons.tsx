@@ -4,7 +4,7 @@ import {Column, Row} from '../../components/Layout';
 import {Skeleton} from '../../components/Skeleton';
 import {radius} from '../../theme/tokens';
 
-const BUBBLE_HEIGHTS = [44, 92, 68, 68];
+const BUBBLE_HEIGHTS = [44, 92, 44, 68];
 
 export function ConversationListSkeleton() {
   return (

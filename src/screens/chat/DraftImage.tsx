@@ -1,16 +1,20 @@
 import {useQuery} from '@tanstack/react-query';
+import ImageIcon from 'lucide-react-native/icons/image';
 import {useTranslation} from 'react-i18next';
-import {Image, type ImageStyle, type StyleProp} from 'react-native';
+import {Image, StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
 import {transientQueryOptions} from '../../account/queryCache';
+import {Icon} from '../../components/Icon';
+import {Column} from '../../components/Layout';
 import {useDevice} from '../../context/DeviceContext';
 import type {DraftPhoto} from '../../realtime/Outbox';
-import {useTheme} from '../../theme/useTheme';
+import type {Theme} from '../../theme/tokens';
+import {useStyles} from '../../theme/useTheme';
 
-type Props = {photo: DraftPhoto; style: StyleProp<ImageStyle>};
+type Props = {photo: DraftPhoto; style: StyleProp<ViewStyle>};
 
 export function DraftImage({photo: {path}, style}: Props) {
   const {t} = useTranslation();
-  const {colors} = useTheme();
+  const styles = useStyles(createStyles);
   const {files} = useDevice();
   // The URI is not stored with the draft, because iOS moves the app's directory in an update.
   const {data: uri} = useQuery({
@@ -19,12 +23,28 @@ export function DraftImage({photo: {path}, style}: Props) {
     ...transientQueryOptions,
     networkMode: 'always',
   });
+  // The icon stays visible when the file cannot be decoded.
   return (
-    <Image
-      alt={t('chat.unsentPhoto')}
-      source={uri ? {uri} : undefined}
-      resizeMethod="resize"
-      style={[{backgroundColor: colors.primaryTint}, style]}
-    />
+    <Column
+      accessible
+      role="img"
+      aria-label={t('chat.unsentPhoto')}
+      align="center"
+      justify="center"
+      style={[styles.frame, style]}>
+      <Icon icon={ImageIcon} size={28} color="linkText" />
+      {uri && (
+        <Image
+          source={{uri}}
+          resizeMethod="resize"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </Column>
   );
 }
+
+const createStyles = ({colors}: Theme) =>
+  StyleSheet.create({
+    frame: {overflow: 'hidden', backgroundColor: colors.primaryTint},
+  });

@@ -33,7 +33,7 @@ export function FailureActions({message}: {message: OutboxMessage}) {
         <IconLabel bold icon={CircleAlert} color="error">
           {t('chat.statuses.failed')}
         </IconLabel>
-        {!message.refusalReason && (
+        {!message.failure?.isPermanent && (
           <TextButton
             label={t('chat.retry')}
             aria-label={t('chat.retryMessage')}
@@ -47,9 +47,9 @@ export function FailureActions({message}: {message: OutboxMessage}) {
           onPress={requestDeletion}
         />
       </Row>
-      {message.refusalReason && (
+      {message.failure?.reason && (
         <AppText variant="caption" color="error">
-          {message.refusalReason}
+          {message.failure.reason}
         </AppText>
       )}
       <ConfirmSheet

@@ -80,7 +80,8 @@ export function UnsentPhoto({message}: {message: OutboxMessage}) {
           <AppText bold centered color="onHeader">
             {percent}%
           </AppText>
-          <View style={styles.track}>
+          <View>
+            <View style={[styles.bar, styles.track]} />
             <View style={[styles.bar, {width: `${percent}%`}]} />
           </View>
         </Column>
@@ -101,7 +102,7 @@ const createStyles = ({colors}: Theme) =>
       borderRadius: radius.card,
       backgroundColor: colors.scrim,
     },
-    track: {borderRadius: radius.pill, backgroundColor: colors.scrim},
+    track: {position: 'absolute', width: '100%', opacity: 0.4},
     bar: {
       height: 4,
       borderRadius: radius.pill,

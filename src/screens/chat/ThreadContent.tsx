@@ -1,5 +1,7 @@
 import {useMemo} from 'react';
+import {StyleSheet} from 'react-native';
 import type {ThreadRead} from '../../api/generated';
+import {Column} from '../../components/Layout';
 import {QueryFallback} from '../../components/QueryFallback';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useMessages} from '../../hooks/messages';
@@ -34,9 +36,13 @@ export function ThreadContent({clinic, thread}: Props) {
   if (thread) {
     return (
       <ScrollContent>
-        <QueryFallback query={latestQuery} skeleton={<ThreadSkeleton />} />
+        <Column justify="flex-end" style={styles.fallback}>
+          <QueryFallback query={latestQuery} skeleton={<ThreadSkeleton />} />
+        </Column>
       </ScrollContent>
     );
   }
   return <StarterQuestions clinic={clinic} />;
 }
+
+const styles = StyleSheet.create({fallback: {flexGrow: 1}});

@@ -4,10 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {AppText} from '../../components/AppText';
+import {BottomBar} from '../../components/BottomBar';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
-import {OfflineBanner} from '../../components/OfflineBanner';
 import {TextButton} from '../../components/TextButton';
 import {usePrivatePhoto} from '../../hooks/privatePhotos';
 import type {ScreenProps, StackRoutes} from '../../navigation/routes';
@@ -73,7 +73,7 @@ export function PhotoViewerScreen({
         </AppText>
       </Row>
       <PhotoContent {...route.params} />
-      <OfflineBanner />
+      <BottomBar />
     </SafeAreaView>
   );
 }

@@ -7,7 +7,6 @@ import {getErrorCode} from '../../api/errors';
 import type {BookingRead} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {IconLabel} from '../../components/IconLabel';
-import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {TextField} from '../../components/TextField';
@@ -18,33 +17,14 @@ import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../navigation/routes';
 import {computeDiscountYen} from '../../utils/coupons';
 import {getErrorMessage} from '../../utils/errorMessages';
-import {formatDateTime} from '../../utils/format';
 import {showToast} from '../../utils/toasts';
 import {validateLength} from '../../utils/validation';
 import {ChoiceSummary} from './ChoiceSummary';
 import {PriceCard} from './PriceCard';
+import {ReplacementNotice} from './ReplacementNotice';
 import {useCouponChoice} from './useCouponChoice';
 
 const MAX_NOTE_LENGTH = 500;
-
-function ReplacementNotice({
-  booking,
-  autoConfirm,
-}: {
-  booking: BookingRead;
-  autoConfirm: boolean;
-}) {
-  const {t} = useTranslation();
-  const dateTime = formatDateTime(booking.start, booking.clinic.timeZone);
-  return booking.status === 'confirmed' && !autoConfirm ? (
-    <Notice
-      tone="warning"
-      message={t('booking.confirm.givesUpConfirmed', {dateTime})}
-    />
-  ) : (
-    <Notice message={t('booking.confirm.replaces', {dateTime})} />
-  );
-}
 
 export function BookingConfirmScreen({
   navigation,

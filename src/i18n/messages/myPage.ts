@@ -62,7 +62,7 @@ export const en = {
   export: {
     title: 'A copy of your data',
     message:
-      'One ZIP file with everything we store about you, photos included. It holds health information, so keep it somewhere private.',
+      'One ZIP file with all your data, photos and shared records. It holds health information, so keep it somewhere private.',
     submit: 'Export my data',
   },
   signOut: {

@@ -23,7 +23,7 @@ export function Screen({title, header, footer, children}: Props) {
   return (
     <View style={styles.screen}>
       {title === undefined ? header : <ScreenHeader title={title} />}
-      <View style={styles.content}>{children} </View>
+      <View style={styles.content}>{children}</View>
       <KeyboardStickyView
         offset={{opened: insets.bottom}}
         style={[
@@ -31,7 +31,6 @@ export function Screen({title, header, footer, children}: Props) {
           {paddingBottom: insets.bottom},
         ]}>
         <BottomBar>
-          {' '}
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </BottomBar>
       </KeyboardStickyView>

@@ -18,7 +18,10 @@ import {fakeServer} from './fakeServer';
 export const API_URL = 'http://localhost';
 
 async function mountApp(device) {
-  render(<App apiUrl={API_URL} device={device} />);
+  // A phone refuses text outside `Text`, which the test renderer and the preview accept.
+  render(<App apiUrl={API_URL} device={device} />, {
+    unstable_validateStringsRenderedWithinText: true,
+  });
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
 }
 

@@ -8,7 +8,7 @@ beforeEach(() => {
 });
 
 it.each([
-  ['en', 'Wed, Mar 10 10:00 (Japan time)'],
+  ['en', 'Wed, Mar 10 at 10:00 (Japan time)'],
   ['ja', '3月10日(水) 10:00 (日本時間)'],
 ])('shows clinic time and names the zone in %s', (language, expected) => {
   i18n.changeLanguage(language);
@@ -24,7 +24,7 @@ it("keeps a time that falls in the phone's daylight-saving gap", () => {
 
 it("does not name the phone's own zone", () => {
   expect(formatDateTime('2027-03-10T18:00Z', 'America/Los_Angeles')).toBe(
-    'Wed, Mar 10 10:00',
+    'Wed, Mar 10 at 10:00',
   );
 });
 

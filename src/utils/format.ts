@@ -72,7 +72,10 @@ export function formatZonedTime(instant: Instant, timeZone: string): string {
 }
 
 export function formatDateTime(instant: Instant, timeZone: string): string {
-  return `${formatDate(getWallClock(instant, timeZone).date)} ${formatZonedTime(instant, timeZone)}`;
+  return i18n.t('common.dateTime', {
+    date: formatDate(getWallClock(instant, timeZone).date),
+    time: formatZonedTime(instant, timeZone),
+  });
 }
 
 export function formatTimeRange(

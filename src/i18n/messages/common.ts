@@ -34,6 +34,7 @@ export const en = {
   zoneTime: '{{city}} time',
   yen: '¥{{amount}}',
   minutes: '{{count}} min',
+  dateTime: '{{date}} at {{time}}',
   timeRange: '{{start}}–{{end}}',
   datePatterns: {
     day: 'EEE, MMM d',
@@ -90,6 +91,7 @@ export const ja: Japanese<typeof en> = {
   zoneTime: '{{city}}時間',
   yen: '{{amount}}円',
   minutes: '{{count}}分',
+  dateTime: '{{date}} {{time}}',
   timeRange: '{{start}}〜{{end}}',
   datePatterns: {
     day: 'M月d日(E)',

@@ -44,7 +44,10 @@ export function answerMessages(
   }
 
   function reportError(error: Error): void {
-    console.warn(`Clinic ${clinicId} could not reply: ${error.message}`);
+    // Closing the socket also fails the replies that were pending.
+    if (socket.active) {
+      console.warn(`Clinic ${clinicId} could not reply: ${error.message}`);
+    }
   }
 
   return socket

@@ -112,8 +112,8 @@ export const ja: Japanese<typeof en> = {
   retryMessage: 'このメッセージを再送信',
   delete: '削除',
   deletion: {
-    title: 'メッセージを削除しますか？',
-    message: 'まだ送信されていません。\n削除すると元に戻せません。',
+    title: '削除しますか？',
+    message: 'このメッセージは未送信です。\n削除すると元に戻せません。',
     confirm: '削除する',
     keep: 'キャンセル',
   },

@@ -100,8 +100,10 @@ export const Composer = memo(function ComposerView({
         />
       </Row>
       {characterCount > COUNTER_THRESHOLD && (
-        <Row wrap justify="flex-end">
-          <FieldError message={lengthError} />
+        <Row>
+          <Column fill>
+            <FieldError message={lengthError} />
+          </Column>
           <AppText
             variant="secondary"
             color={lengthError ? 'error' : 'textMuted'}>

@@ -1,3 +1,4 @@
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
@@ -54,4 +55,6 @@ def create_app() -> FastAPI:
             CORSMiddleware, allow_origins=cors_origins, allow_methods=["*"], allow_headers=["*"]
         )
     app.add_middleware(RequestLogMiddleware, api=app)
+    # Otherwise each full garbage collection pauses the event loop to scan every imported module.
+    gc.freeze()
     return app

@@ -8,8 +8,8 @@ export const en = {
     sentToday: 'Progress report sent',
   },
   question: 'How are you today?',
-  interval_one: '{{clinic}} asks every day.',
-  interval_other: '{{clinic}} asks every {{count}} days.',
+  daily: '{{clinic}} asks every day.',
+  interval: '{{clinic}} asks every {{dayCount}} days.',
   pain: 'Pain right now',
   painRequired: 'Choose your pain from 0 to 10.',
   trends: {
@@ -47,7 +47,8 @@ export const ja: Japanese<typeof en> = {
     sentToday: '経過報告を送信済み',
   },
   question: '今日の調子はいかがですか？',
-  interval_other: '{{clinic}}へ{{count}}日ごとにご報告ください。',
+  daily: '{{clinic}}へ毎日ご報告ください。',
+  interval: '{{clinic}}へ{{dayCount}}日ごとにご報告ください。',
   pain: '現在の痛み',
   painRequired: '痛みの強さを0〜10から選んでください。',
   trends: {

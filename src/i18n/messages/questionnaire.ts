@@ -184,7 +184,7 @@ export const ja: Japanese<typeof en> = {
     complaint: {title: 'ご相談の内容', message: 'わかる範囲でご記入ください。'},
     body: {
       title: '気になる部位',
-      message: '当てはまる部位をタップしてください。',
+      message: '該当する部位があればタップしてください。',
     },
     health: {
       title: 'お体の状態',

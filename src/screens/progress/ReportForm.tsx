@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {AccessibilityInfo} from 'react-native';
 import type {LinkRead} from '../../api/generated';
@@ -13,6 +13,7 @@ import {
   useProgressReports,
   useSendProgressReport,
 } from '../../hooks/progressReports';
+import {hideToast} from '../../utils/toasts';
 import {validateLength} from '../../utils/validation';
 import {PainTrendNotice} from './PainTrendNotice';
 import {ReportHistory} from './ReportHistory';
@@ -24,6 +25,7 @@ const MAX_COMMENT_LENGTH = 1000;
 export function ReportForm({link}: {link: LinkRead}) {
   const {t} = useTranslation();
   const {clinicId} = link;
+  const isDaily = link.progressIntervalDays === 1;
   const latestReport = useProgressReports(clinicId).data?.[0];
   const {values, updateValues, deleteDraft} = useReportDraft(
     link,
@@ -35,6 +37,9 @@ export function ReportForm({link}: {link: LinkRead}) {
   const {pain, symptoms, comment} = values;
   const isPainMissing = rejectionCount > 0 && pain === null;
   const commentError = validateLength(comment, MAX_COMMENT_LENGTH);
+
+  // The Retry of a failed attempt is outdated after an edit, and once the report proves to be sent.
+  useEffect(() => hideToast, [values]);
 
   function sendReport() {
     if (pain === null || commentError) {
@@ -66,9 +71,9 @@ export function ReportForm({link}: {link: LinkRead}) {
       <ScrollContent rejectionCount={rejectionCount}>
         <PageIntro
           title={t('progress.question')}
-          message={t('progress.interval', {
+          message={t(isDaily ? 'progress.daily' : 'progress.interval', {
             clinic: link.clinic.name,
-            count: link.progressIntervalDays,
+            dayCount: link.progressIntervalDays,
           })}
         />
         <Card>

@@ -144,17 +144,40 @@ it('offers no form when reporting is off', async () => {
   expect(await screen.findByText('Reports are off')).toBeOnTheScreen();
 });
 
-it('sends the report on Retry', async () => {
+describe('after a failure', () => {
+  beforeEach(async () => {
+    fakeServer.setError(SEND_ROUTE, 500, 'internal_error');
+    await openReport();
+    await pressButton('0 No pain');
+    await pressButton('Send');
+    await screen.findByText('Retry');
+  });
+
+  it('sends the report on Retry', async () => {
+    acceptReports();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  });
+
+  it('withdraws Retry when the report is edited', async () => {
+    await fillField(COMMENT_LABEL, 'Worse at night');
+
+    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
+  });
+});
+
+it('withdraws Retry when only the response was lost', async () => {
   fakeServer.setError(SEND_ROUTE, 500, 'internal_error');
   await openReport();
   await pressButton('0 No pain');
+  setReports([buildReport({daysAgo: 0, pain: 0})]);
+
   await pressButton('Send');
-  await screen.findByText('Retry');
-  acceptReports();
 
-  await pressButton('Retry');
-
-  expect(await screen.findByText('Thank you')).toBeOnTheScreen();
+  await screen.findByText('Thank you');
+  expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
 });
 
 it('keeps a draft that equals the previous report through a restart', async () => {

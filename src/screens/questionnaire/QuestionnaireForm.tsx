@@ -47,8 +47,8 @@ export function QuestionnaireForm({booking}: {booking: BookingRead}) {
     AccessibilityInfo.announceForAccessibility(stepTitle);
   }, [stepTitle]);
 
-  // After an edit, the Retry of a failed attempt would send the outdated answers for good.
-  useEffect(hideToast, [values]);
+  // The Retry of a failed attempt is outdated after an edit, and once the answers prove to be sent.
+  useEffect(() => hideToast, [values]);
 
   function submitStep() {
     if (!form.validateForm()) {

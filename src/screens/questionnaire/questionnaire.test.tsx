@@ -1,9 +1,4 @@
-import {
-  act,
-  fireEvent,
-  screen,
-  within,
-} from '@testing-library/react-native';
+import {act, fireEvent, screen, within} from '@testing-library/react-native';
 import {Rect} from 'react-native-svg';
 import {BODY_PATHS} from '../../assets/bodyPaths';
 import {navigationRef} from '../../navigation/routes';
@@ -284,6 +279,17 @@ describe('sending', () => {
     await pressButton('Retry');
 
     expect(await screen.findByText(SENT_NOTICE)).toBeOnTheScreen();
+  });
+
+  it('withdraws Retry when only the response was lost', async () => {
+    await openHealthStep();
+    fakeServer.setError(SEND_ROUTE, 500, 'internal_error');
+    serveBooking({questionnaireSentAt: QUESTIONNAIRE.sentAt});
+
+    await sendFromHealthStep();
+
+    await screen.findByText(SENT_NOTICE);
+    expect(screen.queryByRole('button', {name: 'Retry'})).toBeNull();
   });
 
   it('shows the answers that another phone sent first', async () => {

@@ -109,7 +109,7 @@ it.each([
     '8 → 1',
     'in 2 visits',
   ],
-  [[{painAfter: null}], [], '7', 'in 1 visit'],
+  [[{painAfter: null}], [], '7/10', 'in 1 visit'],
   [[], [{pain: 2}, {daysAgo: 4, pain: 5}], '5 → 2', 'in 2 reports'],
 ])(
   'builds the headline of records %j and reports %j',

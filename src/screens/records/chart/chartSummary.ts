@@ -1,3 +1,4 @@
+import {MAX_PAIN} from '../../../components/PainSlider';
 import {i18n} from '../../../i18n';
 import {formatDate} from '../../../utils/format';
 import {
@@ -19,7 +20,9 @@ export function buildHeadline(points: PainPoint[]): {
   );
   return {
     change:
-      scores.length > 1 ? `${scores[0]} → ${scores.at(-1)}` : `${scores[0]}`,
+      scores.length > 1
+        ? `${scores[0]} → ${scores.at(-1)}`
+        : `${scores[0]}/${MAX_PAIN}`,
     extent:
       visitCount > 0
         ? i18n.t('records.chart.visitCount', {count: visitCount})

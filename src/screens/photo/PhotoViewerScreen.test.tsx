@@ -54,6 +54,15 @@ describe('opened from a thread', () => {
     await waitForPhotoFile('media-1-thumbnail');
   });
 
+  it('replaces the thumbnail on Try again after a failed download', async () => {
+    device.files.downloadFile.mockResolvedValueOnce(404);
+    await pressButton(LABEL);
+
+    await pressButton('Try again');
+
+    await waitForPhotoFile('media-1');
+  });
+
   it('returns to the thread on Close', async () => {
     await pressButton(LABEL);
 

@@ -25,9 +25,28 @@ function PhotoContent({photo, label}: StackRoutes['PhotoViewer']) {
     url: `${photo.url}?variant=thumbnail`,
   });
   const uri = fullQuery.data ?? thumbnailQuery.data;
+  const retryButton = (
+    <TextButton
+      label={t('common.tryAgain')}
+      color="toastAction"
+      onPress={() => fullQuery.refetch()}
+    />
+  );
 
   if (uri) {
-    return <ZoomableImage uri={uri} label={label} />;
+    return (
+      <>
+        <ZoomableImage uri={uri} label={label} />
+        {fullQuery.isLoadingError && (
+          <Column align="center">
+            <AppText centered variant="secondary" color="onHeader">
+              {t('chat.fullPhotoFailed')}
+            </AppText>
+            {retryButton}
+          </Column>
+        )}
+      </>
+    );
   }
   return (
     <Column fill align="center" justify="center" gap={8}>
@@ -41,11 +60,7 @@ function PhotoContent({photo, label}: StackRoutes['PhotoViewer']) {
         <>
           <Icon icon={ImageOff} size={40} color="onHeader" />
           <AppText color="onHeader">{t('common.photoUnavailable')}</AppText>
-          <TextButton
-            label={t('common.tryAgain')}
-            color="toastAction"
-            onPress={() => fullQuery.refetch()}
-          />
+          {retryButton}
         </>
       )}
     </Column>

@@ -3,7 +3,7 @@ import Send from 'lucide-react-native/icons/send-horizontal';
 import X from 'lucide-react-native/icons/x';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput} from 'react-native';
+import {ActivityIndicator, StyleSheet, TextInput} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {FieldError} from '../../components/FieldError';
 import {IconButton} from '../../components/IconButton';
@@ -37,9 +37,8 @@ export const Composer = memo(function ComposerView({
   const {outbox} = useChatServices();
   const isOnline = useIsOnline();
   const textDraft = useDraft<string>(`chat/text/${clinic.id}`);
-  const {photo, pickPhoto, deletePhoto, releasePhoto} = usePhotoDraft(
-    clinic.id,
-  );
+  const {photo, isPicking, pickPhoto, deletePhoto, releasePhoto} =
+    usePhotoDraft(clinic.id);
   const text = textDraft.draft ?? '';
   const characterCount = countCharacters(text);
   const lengthError = validateLength(text, MAX_MESSAGE_LENGTH);
@@ -71,15 +70,23 @@ export const Composer = memo(function ComposerView({
         </Row>
       )}
       <Row align="flex-end">
-        <IconButton
-          icon={ImageIcon}
-          size={26}
-          color={isOnline ? 'primary' : 'textMuted'}
-          label={t('chat.composer.attachPhoto')}
-          disabled={!isOnline}
-          onPress={pickPhoto}
-          style={styles.attachButton}
-        />
+        {isPicking ? (
+          <ActivityIndicator
+            color={colors.primary}
+            aria-label={t('common.loading')}
+            style={styles.attachButton}
+          />
+        ) : (
+          <IconButton
+            icon={ImageIcon}
+            size={26}
+            color={isOnline ? 'primary' : 'textMuted'}
+            label={t('chat.composer.attachPhoto')}
+            disabled={!isOnline}
+            onPress={pickPhoto}
+            style={styles.attachButton}
+          />
+        )}
         <TextInput
           multiline
           aria-label={t('chat.composer.message')}
@@ -118,7 +125,12 @@ export const Composer = memo(function ComposerView({
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     preview: {width: 88, height: 88, borderRadius: radius.control},
-    attachButton: {marginLeft: -8, marginRight: -4},
+    attachButton: {
+      width: MIN_TOUCH_SIZE,
+      height: MIN_TOUCH_SIZE,
+      marginLeft: -8,
+      marginRight: -4,
+    },
     input: {
       flex: 1,
       minHeight: MIN_TOUCH_SIZE,

@@ -1,10 +1,12 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {buildPickedPhoto} from '../../testing/chatFactories';
 import {
   listDraftFiles,
   openThreadScreen,
   pickPhoto,
   renderThread,
   sendText,
+  stallResponse,
 } from '../../testing/chatSteps';
 import {fakeServer} from '../../testing/fakeServer';
 import {FakeThread} from '../../testing/FakeThread';
@@ -126,6 +128,34 @@ describe('photo', () => {
     await pressButton('Remove the photo');
 
     expect(listDraftFiles(device)).toEqual([]);
+  });
+
+  it('offers no second picker while the first loads its photo', async () => {
+    const device = await renderThread();
+    device.photoPicker.pickPhoto.mockImplementation(stallResponse);
+
+    await pressButton('Attach a photo');
+
+    expect(screen.queryByLabelText('Attach a photo')).toBeNull();
+  });
+
+  it('keeps the file of a photo sent while the picker loads the next', async () => {
+    fakeServer.setHandler('POST /media', stallResponse);
+    const device = await renderThread();
+    await pickPhoto(device);
+    let finishPicking;
+    device.photoPicker.pickPhoto.mockReturnValue(
+      new Promise(resolve => (finishPicking = resolve)),
+    );
+    await pressButton('Attach a photo');
+    await pressButton('Send');
+
+    await act(async () =>
+      finishPicking({status: 'picked', photo: buildPickedPhoto()}),
+    );
+
+    await screen.findByRole('button', {name: 'Attach a photo'});
+    expect(listDraftFiles(device)).toHaveLength(2);
   });
 
   it('refuses a photo above 10 MB', async () => {

@@ -1,3 +1,4 @@
+import {useMutation} from '@tanstack/react-query';
 import {useTranslation} from 'react-i18next';
 import {Linking} from 'react-native';
 import {v4 as createUuid} from 'uuid';
@@ -15,14 +16,15 @@ export function usePhotoDraft(clinicId: string) {
   const {t} = useTranslation();
   const account = useAccount();
   const {files, photoPicker} = useDevice();
-  const {draft, saveDraft, deleteDraft} = useDraft<DraftPhoto>(
-    `chat/photo/${clinicId}`,
-  );
+  const draftName = `chat/photo/${clinicId}`;
+  const {draft, saveDraft, deleteDraft} = useDraft<DraftPhoto>(draftName);
 
   function deletePhoto() {
-    if (draft) {
+    // `draft` is outdated when the patient sent it while the picker was loading the next photo.
+    const attachedPhoto = account.drafts.getValue<DraftPhoto>(draftName);
+    if (attachedPhoto) {
       deleteDraft();
-      files.deletePath(draft.path);
+      files.deletePath(attachedPhoto.path);
     }
   }
 
@@ -61,9 +63,13 @@ export function usePhotoDraft(clinicId: string) {
     }
   }
 
+  const picking = useMutation({mutationFn: pickPhoto});
+
   return {
     photo: draft,
-    pickPhoto,
+    /** Stays true after the picker closes, while it downloads and resizes the photo. */
+    isPicking: picking.isPending,
+    pickPhoto: () => picking.mutate(),
     deletePhoto,
     /** Empties the draft and keeps the file, which the outbox now owns. */
     releasePhoto: deleteDraft,

@@ -1,5 +1,6 @@
-import {useEffect, useMemo, useSyncExternalStore} from 'react';
+import {useMemo, useSyncExternalStore} from 'react';
 import type {MessageRead} from '../api/generated';
+import {includesMessage} from '../realtime/messageLists';
 import {OUTBOX_DRAFT_NAME, type OutboxMessage} from '../realtime/Outbox';
 import {useChatServices} from '../realtime/useChatServices';
 import {useDraft} from './useDraft';
@@ -11,34 +12,19 @@ export function useOutboxMessages(): OutboxMessage[] {
   return useDraft<OutboxMessage[]>(OUTBOX_DRAFT_NAME).draft ?? EMPTY_OUTBOX;
 }
 
-function isSent(message: OutboxMessage, sentMessages: MessageRead[]): boolean {
-  return sentMessages.some(
-    ({clientMessageId}) => clientMessageId === message.clientMessageId,
-  );
-}
-
 /** Returns the clinic's outbox messages that are not among `sentMessages`, newest first. */
 export function useUnsentMessages(
   clinicId: string,
   sentMessages: MessageRead[],
 ): OutboxMessage[] {
-  const {outbox} = useChatServices();
   const outboxMessages = useOutboxMessages();
-
-  useEffect(() => {
-    // A message whose acknowledgement was lost has failed here, although the server stored it.
-    for (const message of outboxMessages) {
-      if (message.status === 'failed' && isSent(message, sentMessages)) {
-        outbox.deleteMessage(message);
-      }
-    }
-  }, [outbox, outboxMessages, sentMessages]);
-
   return useMemo(
     () =>
       outboxMessages
         .filter(({clinic}) => clinic.id === clinicId)
-        .filter(message => !isSent(message, sentMessages))
+        .filter(
+          message => !includesMessage(sentMessages, message.clientMessageId),
+        )
         .reverse(),
     [outboxMessages, clinicId, sentMessages],
   );

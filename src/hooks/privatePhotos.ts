@@ -34,6 +34,22 @@ export async function storePrivatePhoto(
   return storage.findFileUri(path);
 }
 
+/** Deletes each file in `directory` that belongs to none of `keptUrls`. */
+export async function deleteUnusedPhotos(
+  account: AccountScope,
+  storage: FileStorage,
+  directory: PrivatePhoto['directory'],
+  keptUrls: string[],
+): Promise<void> {
+  const directoryPath = account.files.getCachePath(directory);
+  const keptNames = new Set(keptUrls.map(getPhotoFileName));
+  for (const name of await storage.listFileNames(directoryPath)) {
+    if (!keptNames.has(name)) {
+      await storage.deletePath(`${directoryPath}/${name}`);
+    }
+  }
+}
+
 export function usePrivatePhoto(photo: PrivatePhoto) {
   const account = useAccount();
   const {files} = useDevice();

@@ -30,10 +30,10 @@ export function useUnreadCount(): number {
   return data;
 }
 
-/** Marks a thread as read up to `newestMessage`, only while the patient can see the screen. */
+/** Marks a thread as read up to `newestMessage`, only while the patient can see it. */
 export function useMarkRead(
   newestMessage: MessageRead | undefined,
-  unreadCount: number,
+  {unreadCount, isScrolledBack}: {unreadCount: number; isScrolledBack: boolean},
 ): void {
   const account = useAccount();
   const {chatClient} = useChatServices();
@@ -44,8 +44,8 @@ export function useMarkRead(
   const isOnline = useIsOnline();
   // Each update of `now` repeats an attempt that failed.
   const now = useNow();
-  const shouldMarkRead =
-    unreadCount > 0 && isScreenFocused && isAppFocused && isOnline;
+  const isVisible = isScreenFocused && isAppFocused && !isScrolledBack;
+  const shouldMarkRead = unreadCount > 0 && isVisible && isOnline;
 
   useEffect(() => {
     if (shouldMarkRead && newestMessage) {

@@ -1,4 +1,4 @@
-import {onlineManager, useMutation} from '@tanstack/react-query';
+import {noop, onlineManager, useMutation} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import type {AccountScope} from '../account/AccountScope';
 import type {RecordRead} from '../api/generated';
@@ -6,7 +6,11 @@ import {useAccount} from '../context/AccountContext';
 import {useDevice} from '../context/DeviceContext';
 import type {FileStorage} from '../device/DeviceServices';
 import {useLinks} from './links';
-import {getPhotoFileName, storePrivatePhoto} from './privatePhotos';
+import {
+  deleteUnusedPhotos,
+  getPhotoFileName,
+  storePrivatePhoto,
+} from './privatePhotos';
 import {useProgressReports} from './progressReports';
 import {useRecords} from './records';
 
@@ -21,25 +25,23 @@ async function syncRecordPhotos(
   const urls = records
     .flatMap(record => record.photos)
     .flatMap(photo => [photo.thumbnailUrl, photo.url]);
-  const directory = account.files.getCachePath('records');
-  const expectedNames = new Set(urls.map(getPhotoFileName));
-  const storedNames = new Set(await storage.listFileNames(directory));
+  await deleteUnusedPhotos(account, storage, 'records', urls);
 
-  for (const name of storedNames) {
-    if (!expectedNames.has(name)) {
-      await storage.deletePath(`${directory}/${name}`);
-    }
-  }
-  for (const url of urls) {
+  const storedNames = new Set(
+    await storage.listFileNames(account.files.getCachePath('records')),
+  );
+  const missingUrls = urls.filter(
+    url => !storedNames.has(getPhotoFileName(url)),
+  );
+  for (const url of missingUrls) {
     if (signal.aborted || !onlineManager.isOnline()) {
       return;
     }
-    if (!storedNames.has(getPhotoFileName(url))) {
-      // The next sync repeats a download that failed.
-      await Promise.allSettled([
-        storePrivatePhoto(account, storage, {url, directory: 'records'}),
-      ]);
-    }
+    // The next sync repeats a download that failed.
+    await storePrivatePhoto(account, storage, {
+      url,
+      directory: 'records',
+    }).catch(noop);
   }
 }
 

@@ -1,4 +1,5 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {buildMedia} from '../testing/chatFactories';
 import {
   listDraftFiles,
@@ -59,6 +60,20 @@ describe('delivery', () => {
     await screen.findByText('Sent');
     expect(screen.getAllByText('Hello')).toHaveLength(1);
     expect(thread.messages).toHaveLength(1);
+  });
+
+  it('reports no failure for a message whose event arrived', async () => {
+    thread.failSends();
+    fakeSocketServer.setHandler('message:send', request => {
+      fakeSocketServer.socket.emit('message:new', thread.storeMessage(request));
+      throw new Error('operation has timed out');
+    });
+    AccessibilityInfo.announceForAccessibility.mockClear();
+
+    await sendPhoto(device);
+
+    await waitFor(() => expect(listDraftFiles(device)).toEqual([]));
+    expect(AccessibilityInfo.announceForAccessibility).not.toHaveBeenCalled();
   });
 
   it('sends a text after the photo that precedes it', async () => {

@@ -10,8 +10,14 @@ import type {FileStorage} from '../device/DeviceServices';
 import {getErrorMessage} from '../utils/errorMessages';
 import {Observable} from '../utils/Observable';
 import {createTaskQueue} from '../utils/taskQueue';
-import {cacheMessage, cacheThread, getCachedThreads} from './chatCache';
+import {
+  cacheMessage,
+  cacheThread,
+  getCachedThreads,
+  listCachedMessages,
+} from './chatCache';
 import type {ChatClient} from './ChatClient';
+import {includesMessage} from './messageLists';
 import {announceSendFailure} from './sendFailure';
 
 export const OUTBOX_DRAFT_NAME = 'chat/outbox';
@@ -65,8 +71,16 @@ export class Outbox extends Observable {
     for (const {clientMessageId} of this.listMessages()) {
       this.scheduleDelivery(clientMessageId);
     }
+    const removeCacheListener = this.account.queryClient
+      .getQueryCache()
+      .subscribe(({type}) => {
+        if (type === 'updated') {
+          this.deleteDeliveredMessages();
+        }
+      });
     return () => {
       this.isStarted = false;
+      removeCacheListener();
     };
   }
 
@@ -123,6 +137,19 @@ export class Outbox extends Observable {
     );
   }
 
+  /** Whether the server stored `message`, although its acknowledgement may have been lost. */
+  private isDelivered({clientMessageId}: OutboxMessage): boolean {
+    return includesMessage(listCachedMessages(this.account), clientMessageId);
+  }
+
+  private deleteDeliveredMessages(): void {
+    for (const message of this.listMessages()) {
+      if (message.status === 'failed' && this.isDelivered(message)) {
+        this.deleteMessage(message);
+      }
+    }
+  }
+
   private scheduleDelivery(id: string): void {
     this.enqueueTask(async () => {
       const message = this.listMessages().find(
@@ -130,7 +157,7 @@ export class Outbox extends Observable {
       );
       if (this.isStarted && message?.status === 'sending') {
         await this.deliverMessage(message).catch(error =>
-          this.reportFailure(message, error),
+          this.handleFailure(message, error),
         );
       }
     });
@@ -177,9 +204,13 @@ export class Outbox extends Observable {
     return media.id;
   }
 
-  private reportFailure(message: OutboxMessage, error: unknown): void {
+  private handleFailure(message: OutboxMessage, error: unknown): void {
     // After an expired sign-in the message stays `sending`, and the next sign-in resumes it.
     if (!this.isStarted || getErrorCode(error) === 'unauthorized') {
+      return;
+    }
+    if (this.isDelivered(message)) {
+      this.deleteMessage(message);
       return;
     }
     const failure = {

@@ -16,11 +16,29 @@ const MESSAGE_PAGE_SIZE = 50;
 
 export const chatKeys = {threads: ['threads'], messages: ['messages']};
 
-export function buildThreadsQuery({client}: AccountScope) {
+export function buildThreadsQuery(account: AccountScope) {
+  const {client} = account;
   return queryOptions({
     queryKey: chatKeys.threads,
-    queryFn: () => fetchAllPages(query => listThreads({client, query})),
+    queryFn: async () => {
+      const threads = await fetchAllPages(query =>
+        listThreads({client, query}),
+      );
+      threads.forEach(thread => prefetchUnreadMessages(account, thread));
+      return threads;
+    },
   });
+}
+
+/** Stores the replies that the chat list announces, so that they also open offline. */
+function prefetchUnreadMessages(
+  account: AccountScope,
+  {id, unreadCount, lastMessage}: ThreadRead,
+): void {
+  const [newestMessage] = getCachedMessages(account, id);
+  if (unreadCount > 0 && newestMessage?.id !== lastMessage?.id) {
+    account.queryClient.prefetchQuery(buildLatestMessagesQuery(account, id));
+  }
 }
 
 export async function fetchMessagePage(
@@ -38,7 +56,7 @@ export async function fetchMessagePage(
 
 /** One page is stored for offline use: at most 400 kB, and Android reads 2 MB an entry. */
 function mergeLatestPage(
-  cachedMessages: MessageRead[] = [],
+  cachedMessages: MessageRead[],
   newMessages: MessageRead[],
 ): MessageRead[] {
   return mergeMessages(cachedMessages, newMessages).slice(0, MESSAGE_PAGE_SIZE);
@@ -50,16 +68,30 @@ export function buildLatestMessagesQuery(
 ) {
   return queryOptions({
     queryKey: [...chatKeys.messages, threadId],
-    queryFn: async ({queryKey}) => {
+    queryFn: async () => {
       const page = await fetchMessagePage(account, threadId);
       // The cache may hold a message that arrived during the request.
-      return mergeLatestPage(account.queryClient.getQueryData(queryKey), page);
+      return mergeLatestPage(getCachedMessages(account, threadId), page);
     },
   });
 }
 
 export function getCachedThreads({queryClient}: AccountScope): ThreadRead[] {
   return queryClient.getQueryData(chatKeys.threads) ?? [];
+}
+
+function getCachedMessages(
+  {queryClient}: AccountScope,
+  threadId: string,
+): MessageRead[] {
+  return queryClient.getQueryData([...chatKeys.messages, threadId]) ?? [];
+}
+
+/** Returns the stored messages of every thread, including those that only the chat list shows. */
+export function listCachedMessages(account: AccountScope): MessageRead[] {
+  return getCachedThreads(account).flatMap(({id, lastMessage}) =>
+    getCachedMessages(account, id).concat(lastMessage ?? []),
+  );
 }
 
 /** Cancels a request in flight first, because its response may predate the change. */
@@ -105,12 +137,12 @@ export function cacheMessage(
 ): void {
   const {queryClient} = account;
   const query = buildLatestMessagesQuery(account, message.threadId);
-  const cachedMessages = queryClient.getQueryData(query.queryKey);
+  const cachedMessages = getCachedMessages(account, message.threadId);
   queryClient.setQueryData(
     query.queryKey,
     mergeLatestPage(cachedMessages, [message]),
   );
-  const hasGap = message.sequence > (cachedMessages?.[0]?.sequence ?? 0) + 1;
+  const hasGap = message.sequence > (cachedMessages[0]?.sequence ?? 0) + 1;
   if (hasGap) {
     // Unlike an invalidation, this also fills the gap of a thread that is not open.
     queryClient

@@ -30,3 +30,10 @@ export function appendHistory(
   );
   return gapIndex === -1 ? messages : messages.slice(0, gapIndex);
 }
+
+export function includesMessage(
+  messages: MessageRead[],
+  clientMessageId: string,
+): boolean {
+  return messages.some(message => message.clientMessageId === clientMessageId);
+}

@@ -11,6 +11,7 @@ import {
   refetchAfterChange,
 } from './chatCache';
 import type {ApiSocket} from './socket';
+import {useChatPhotoCleanup} from './useChatPhotoCleanup';
 import {useChatServices} from './useChatServices';
 
 // While Redis is down, events are lost although the socket stays connected.
@@ -66,4 +67,5 @@ export function useRealtimeSync(): void {
   );
   useEffect(() => connection.startConnection(), [connection]);
   useEffect(() => outbox.startSending(), [outbox]);
+  useChatPhotoCleanup();
 }

@@ -10,7 +10,7 @@ export const SEND_MESSAGE_ROUTE = 'POST /threads/thread-1/messages';
 export class FakeThread {
   /** Oldest first. */
   messages = [];
-  private readSequence = 0;
+  readSequence = 0;
 
   constructor() {
     fakeServer.setResponse('GET /clinics/clinic-1', buildClinic());

@@ -17,7 +17,7 @@ import {
   formatDatePart,
   joinDetails,
 } from '../../utils/format';
-import {isOwnMessage, type Conversation} from './conversations';
+import {formatPreview, isOwnMessage, type Conversation} from './conversations';
 
 /** A month and a day without the year are unambiguous for this long. */
 const RECENT_DAY_COUNT = 300;
@@ -46,7 +46,7 @@ export function ConversationRow({conversation, today, isFirst, isLast}: Props) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
   const {clinic, lastMessage, unreadCount, hasFailedMessage} = conversation;
-  const text = lastMessage.text?.replace(/\s+/g, ' ') || t('chat.photo');
+  const text = formatPreview(lastMessage);
   const preview = isOwnMessage(lastMessage)
     ? t('chat.list.ownPreview', {text})
     : text;

@@ -1,5 +1,4 @@
-import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import {useEffect, useRef, useState} from 'react';
+import {useEffect, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   ActivityIndicator,
@@ -8,18 +7,18 @@ import {
   type ListRenderItemInfo,
 } from 'react-native';
 import {AppText} from '../../components/AppText';
-import {IconButton} from '../../components/IconButton';
 import {Column} from '../../components/Layout';
 import {TextButton} from '../../components/TextButton';
 import type {OlderPage} from '../../hooks/messages';
 import {useIsOnline} from '../../hooks/useIsOnline';
 import {useNow} from '../../hooks/useNow';
-import {SCREEN_MARGIN, type Theme} from '../../theme/tokens';
-import {useStyles, useTheme} from '../../theme/useTheme';
+import {SCREEN_MARGIN} from '../../theme/tokens';
+import {useTheme} from '../../theme/useTheme';
 import {getWallClock} from '../../utils/dates';
 import {formatRelativeDate} from '../../utils/format';
 import {isUnsent, type ChatMessage} from './conversations';
 import {MessageRow} from './MessageRow';
+import {NewestMessageButton} from './NewestMessageButton';
 
 /** Within this distance of the newest message, the list follows new messages. */
 const FOLLOW_DISTANCE = 120;
@@ -33,7 +32,10 @@ type Props = {
   /** Newest first. */
   messages: ChatMessage[];
   clinicReadSequence: number;
+  unreadCount: number;
   olderPage: OlderPage | undefined;
+  isScrolledBack: boolean;
+  onScrolledBackChange(isScrolledBack: boolean): void;
 };
 
 function ThreadStart({olderPage}: Pick<Props, 'olderPage'>) {
@@ -67,12 +69,13 @@ export function MessageList({
   clinicName,
   messages,
   clinicReadSequence,
+  unreadCount,
   olderPage,
+  isScrolledBack,
+  onScrolledBackChange,
 }: Props) {
   const {t} = useTranslation();
-  const styles = useStyles(createStyles);
   const listRef = useRef<FlatList<ChatMessage>>(null);
-  const [isScrolledBack, setIsScrolledBack] = useState(false);
   const today = getWallClock(useNow()).date;
   const newestUnsentId = messages.find(isUnsent)?.clientMessageId;
 
@@ -122,7 +125,7 @@ export function MessageList({
         onEndReached={loadOlderPage}
         onEndReachedThreshold={0.5}
         onScroll={({nativeEvent}) =>
-          setIsScrolledBack(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
+          onScrolledBackChange(nativeEvent.contentOffset.y > FOLLOW_DISTANCE)
         }
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardDismissMode="interactive"
@@ -130,13 +133,9 @@ export function MessageList({
         contentContainerStyle={styles.content}
       />
       {isScrolledBack && (
-        <IconButton
-          icon={ArrowDown}
-          color="linkText"
-          background="card"
-          label={t('chat.showNewest')}
+        <NewestMessageButton
+          unreadCount={unreadCount}
           onPress={scrollToNewest}
-          style={styles.newestButton}
         />
       )}
     </Column>
@@ -150,14 +149,7 @@ function getMessageKey(message: ChatMessage): string {
     : message.id;
 }
 
-const createStyles = ({shadows}: Theme) =>
-  StyleSheet.create({
-    content: {paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8},
-    start: {padding: 8},
-    newestButton: {
-      position: 'absolute',
-      right: SCREEN_MARGIN,
-      bottom: 12,
-      boxShadow: shadows.overlay,
-    },
-  });
+const styles = StyleSheet.create({
+  content: {paddingHorizontal: SCREEN_MARGIN, paddingVertical: 8},
+  start: {padding: 8},
+});

@@ -34,7 +34,7 @@ export const MessageRow = memo(function MessageRowView({
   return (
     <Column style={styles.container}>
       {dayLabel && (
-        <Row role="heading" justify="center" style={styles.day}>
+        <Row accessible role="heading" justify="center" style={styles.day}>
           <Pill tone="neutral" label={dayLabel} />
         </Row>
       )}

@@ -1,4 +1,4 @@
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {ThreadRead} from '../../api/generated';
 import {Column} from '../../components/Layout';
@@ -11,6 +11,7 @@ import type {ChatClinic} from '../../realtime/Outbox';
 import {ThreadSkeleton} from './ChatSkeletons';
 import {MessageList} from './MessageList';
 import {StarterQuestions} from './StarterQuestions';
+import {useReplyAnnouncement} from './useReplyAnnouncement';
 
 type Props = {clinic: ChatClinic; thread: ThreadRead | null};
 
@@ -21,7 +22,10 @@ export function ThreadContent({clinic, thread}: Props) {
     () => [...unsentMessages, ...messages],
     [unsentMessages, messages],
   );
-  useMarkRead(messages[0], thread?.unreadCount ?? 0);
+  const [isScrolledBack, setIsScrolledBack] = useState(false);
+  const unreadCount = thread?.unreadCount ?? 0;
+  useMarkRead(messages[0], {unreadCount, isScrolledBack});
+  useReplyAnnouncement(messages[0], clinic.name);
 
   if (allMessages.length > 0) {
     return (
@@ -29,7 +33,10 @@ export function ThreadContent({clinic, thread}: Props) {
         clinicName={clinic.name}
         messages={allMessages}
         clinicReadSequence={thread?.clinicReadSequence ?? 0}
+        unreadCount={unreadCount}
         olderPage={olderPage}
+        isScrolledBack={isScrolledBack}
+        onScrolledBackChange={setIsScrolledBack}
       />
     );
   }

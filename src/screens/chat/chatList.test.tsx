@@ -7,6 +7,7 @@ import {
 import {renderThread, sendText} from '../../testing/chatSteps';
 import {buildClinic} from '../../testing/factories';
 import {fakeServer} from '../../testing/fakeServer';
+import {fakeSocketServer} from '../../testing/fakeSocket';
 import {FakeThread} from '../../testing/FakeThread';
 import {
   disconnectNetwork,
@@ -117,6 +118,32 @@ it('lists a clinic whose only message failed', async () => {
   expect(
     await screen.findByRole('button', {name: /Not sent.*You: Hello/}),
   ).toBeOnTheScreen();
+});
+
+it('stops showing a failure once the list has the message', async () => {
+  thread.failSends();
+  await renderThread();
+  await sendText('Hello');
+  await screen.findByText('Not sent');
+  await pressButton('Back');
+  thread.storeMessage(fakeSocketServer.listPayloads('message:send')[0]);
+
+  await pressControl('tab', 'Chat');
+
+  expect(
+    await screen.findByLabelText(/^Test Clinic · [\d:]+ · You: Hello$/),
+  ).toBeOnTheScreen();
+});
+
+it('opens an unread reply offline', async () => {
+  thread.appendReplies(2);
+  await renderChatList();
+  await screen.findByText('Reply 2');
+  await disconnectNetwork();
+
+  await pressButton(/2 unread/);
+
+  expect(await screen.findByText('Reply 1')).toBeOnTheScreen();
 });
 
 it('loads the list on Try again after a read error', async () => {

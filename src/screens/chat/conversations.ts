@@ -1,4 +1,5 @@
 import type {MessageRead, ThreadRead} from '../../api/generated';
+import {i18n} from '../../i18n';
 import type {ChatClinic, OutboxMessage} from '../../realtime/Outbox';
 
 export type ChatMessage = MessageRead | OutboxMessage;
@@ -17,6 +18,10 @@ export function isUnsent(message: ChatMessage): message is OutboxMessage {
 
 export function isOwnMessage(message: ChatMessage): boolean {
   return isUnsent(message) || message.senderRole === 'patient';
+}
+
+export function formatPreview({text}: ChatMessage): string {
+  return text ? text.replace(/\s+/g, ' ') : i18n.t('chat.photo');
 }
 
 /** Lists each clinic once, most recent first, also when its only message is still unsent. */

@@ -4,6 +4,7 @@ import {
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import {AccessibilityInfo} from 'react-native';
 import {
   openThreadScreen,
   reconnectNetwork,
@@ -34,6 +35,16 @@ function listLoadedMessages() {
 
 function scrollToOldestMessage() {
   fireEvent(screen.getByLabelText('Messages'), 'endReached');
+}
+
+function scrollToOffset(y) {
+  fireEvent.scroll(screen.getByLabelText('Messages'), {
+    nativeEvent: {
+      contentOffset: {y},
+      contentSize: {height: 5000},
+      layoutMeasurement: {height: 600},
+    },
+  });
 }
 
 describe('new thread', () => {
@@ -85,6 +96,19 @@ describe('messages', () => {
     expect(await screen.findByText('Read')).toBeOnTheScreen();
   });
 
+  it('reads an arriving reply to a screen reader', async () => {
+    thread.appendMessage();
+    await renderThread();
+    await screen.findByText('Reply 1');
+
+    await thread.sendReply('Good morning');
+
+    await screen.findByText('Good morning');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      'Test Clinic: Good morning',
+    );
+  });
+
   it('copies the text on a long press', async () => {
     thread.appendMessage();
     const device = await renderThread();
@@ -130,6 +154,7 @@ describe('messages', () => {
 describe('paging', () => {
   it('opens a thread of 10,000 messages with one page request', async () => {
     thread.appendReplies(10_000);
+    thread.readSequence = 10_000;
 
     await renderThread();
 
@@ -230,6 +255,26 @@ describe('read state', () => {
     await thread.sendReply('Good morning');
 
     await setAppFocused(true);
+
+    await waitFor(() => expect(thread.unreadCount).toBe(0));
+  });
+
+  it('counts a reply as unread while the list is scrolled back', async () => {
+    await renderReadThread();
+    scrollToOffset(600);
+
+    await thread.sendReply('Good morning');
+
+    await screen.findByLabelText('Go to the newest message · 1 unread');
+    expect(thread.unreadCount).toBe(1);
+  });
+
+  it('marks that reply as read on scrolling to it', async () => {
+    await renderReadThread();
+    scrollToOffset(600);
+    await thread.sendReply('Good morning');
+
+    scrollToOffset(0);
 
     await waitFor(() => expect(thread.unreadCount).toBe(0));
   });

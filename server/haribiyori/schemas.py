@@ -36,11 +36,9 @@ def normalize_newlines(value: object) -> object:
     return value.replace("\r\n", "\n") if isinstance(value, str) else value
 
 
-def normalize_width(value: object) -> object:
+def normalize_width(text: str) -> str:
     """Convert full-width characters to their ASCII form and trim spaces and a BOM."""
-    if not isinstance(value, str):
-        return value
-    return unicodedata.normalize("NFKC", value).replace("\ufeff", "").strip()
+    return unicodedata.normalize("NFKC", text).replace("\ufeff", "").strip()
 
 
 def reject_unix_time(value: object) -> object:

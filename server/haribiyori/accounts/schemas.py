@@ -9,6 +9,17 @@ from haribiyori.accounts.models import Locale, Sex
 from haribiyori.clock import get_today
 from haribiyori.schemas import NO_NUL_PATTERN, Label, Schema, normalize_width
 
+MAX_TYPED_LENGTH = 300
+
+
+def normalize_typed_value(value: object) -> object:
+    if not isinstance(value, str):
+        return value
+    # Normalization takes quadratic time on combining marks, and it runs on the event loop.
+    if len(value) > MAX_TYPED_LENGTH:
+        raise ValueError(f"{len(value)} characters exceed the limit of {MAX_TYPED_LENGTH}")
+    return normalize_width(value)
+
 
 def remove_spaces(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
@@ -25,19 +36,19 @@ def reject_future_year(year: int) -> int:
     return year
 
 
-Email = Annotated[EmailStr, BeforeValidator(normalize_width), AfterValidator(str.lower)]
+Email = Annotated[EmailStr, BeforeValidator(normalize_typed_value), AfterValidator(str.lower)]
 Password = Annotated[
     str, Field(max_length=128, pattern=NO_NUL_PATTERN), AfterValidator(normalize_password)
 ]
 NewPassword = Annotated[Password, Field(min_length=8)]
 BirthYear = Annotated[
-    int, Field(ge=1900), BeforeValidator(normalize_width), AfterValidator(reject_future_year)
+    int, Field(ge=1900), BeforeValidator(normalize_typed_value), AfterValidator(reject_future_year)
 ]
 SixDigitCode = Annotated[
     str,
     Field(pattern=r"^[0-9]{6}$"),
     BeforeValidator(remove_spaces),
-    BeforeValidator(normalize_width),
+    BeforeValidator(normalize_typed_value),
 ]
 
 

@@ -18,7 +18,7 @@ ACCIDENTAL_COMMENT = re.compile(r" +#\S")
 
 
 def normalize_keyword(value: str) -> str:
-    return str(normalize_width(value)).lower()
+    return normalize_width(value).lower()
 
 
 AS_KEYWORD = BeforeValidator(normalize_keyword)

@@ -69,3 +69,10 @@ async def test_concurrent_sign_ups_differing_in_case_create_one_account(client):
     )
 
     assert sorted(response.status_code for response in responses) == [201, 409]
+
+
+@pytest.mark.parametrize("field_name", ["email", "birthYear"])
+async def test_oversized_value_is_refused_before_normalization(client, field_name):
+    response = await sign_up(client, **{field_name: "\u0301" * 1000 + "\u0316" * 1000})
+
+    assert "2000 characters exceed" in response.json()["fieldErrors"][field_name]

@@ -20,7 +20,9 @@ async def create_sample_data(verified_patient, clinic):
     thread = await open_thread(patient, clinic)
     photo_message = await send_photo(patient, thread)
     await send_texts(clinic, thread, "お大事に 🌿")
-    record = read_json(await put_record(clinic, patient, photos=[await upload_record_photo(clinic)]))
+    record = read_json(
+        await put_record(clinic, patient, photos=[await upload_record_photo(clinic)])
+    )
     report = read_json(await send_report(patient, clinic))
     (await patient.put(f"/favorites/{clinic.id}")).raise_for_status()
     waitlist_request = {

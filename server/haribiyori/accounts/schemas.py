@@ -3,6 +3,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
+from email_validator import validate_email
 from pydantic import AfterValidator, BeforeValidator, EmailStr, Field
 
 from haribiyori.accounts.models import Locale, Sex
@@ -25,6 +26,12 @@ def remove_spaces(value: object) -> object:
     return "".join(value.split()) if isinstance(value, str) else value
 
 
+def normalize_email(email: str) -> str:
+    """Return the lower-case ASCII form. A Japanese input method types ー in place of a hyphen."""
+    address = validate_email(email, allow_smtputf8=False, check_deliverability=False)
+    return str(address.ascii_email).lower()
+
+
 def normalize_password(value: str) -> str:
     """Make a password typed on a full-width keyboard equal to its half-width form."""
     return unicodedata.normalize("NFKC", value)
@@ -36,7 +43,7 @@ def reject_future_year(year: int) -> int:
     return year
 
 
-Email = Annotated[EmailStr, BeforeValidator(normalize_typed_value), AfterValidator(str.lower)]
+Email = Annotated[EmailStr, BeforeValidator(normalize_typed_value), AfterValidator(normalize_email)]
 Password = Annotated[
     str, Field(max_length=128, pattern=NO_NUL_PATTERN), AfterValidator(normalize_password)
 ]

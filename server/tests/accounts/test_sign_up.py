@@ -27,6 +27,7 @@ async def test_sign_up_stores_consent_version(client):
     [
         ("email", " Hana＠Example.com ", "hana@example.com"),
         ("email", "\ufeffhana@example.com\r\n", "hana@example.com"),
+        ("email", "hana@鍼.example.com", "hana@xn--dz4a.example.com"),
         ("birthYear", "１９５８", 1958),
         ("displayName", "　テスト 患者 ", "テスト 患者"),
     ],
@@ -41,6 +42,7 @@ async def test_sign_up_normalizes_typed_value(client, field_name, typed_value, e
     ("field_name", "value"),
     [
         ("email", "not-an-address"),
+        ("email", "hanaー1@example.com"),
         ("password", "short"),
         ("password", "contains\x00nul"),
         ("displayName", "   "),

@@ -35,12 +35,14 @@ def build_message(mail: OutboxMail) -> EmailMessage:
     return message
 
 
-async def send_message(message: EmailMessage) -> None:
+async def send_mail(mail: OutboxMail) -> None:
     smtp_url = get_settings().smtp_url
     uses_implicit_tls = smtp_url.scheme == "smtps"
     requires_starttls = bool(smtp_url.password) and not uses_implicit_tls
     await aiosmtplib.send(
-        message,
+        build_message(mail),
+        # Parsing the header would decode a local part such as `=?utf-8?q?x?=` to another address.
+        recipients=[mail.recipient],
         hostname=smtp_url.host,
         port=smtp_url.port,
         username=smtp_url.username and unquote(smtp_url.username),
@@ -81,8 +83,9 @@ async def deliver_next_mail(session: AsyncSession) -> bool:
         return True
 
     try:
-        await send_message(build_message(mail))
-    except (aiosmtplib.SMTPException, OSError) as error:
+        await send_mail(mail)
+    except Exception as error:
+        # An error that escaped would leave this mail at the head of the queue and block the rest.
         logger.warning("mail_not_sent", mail_id=str(mail.id), error_type=type(error).__name__)
         schedule_retry(mail)
         # aiosmtplib's connection errors and timeouts are also instances of OSError.

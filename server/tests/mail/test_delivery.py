@@ -15,10 +15,12 @@ from tests.support.processes import find_free_port
 class RecordingHandler:
     def __init__(self):
         self.messages = []
+        self.recipients = []
         self.reply = "250 OK"
 
     async def handle_DATA(self, server, session, envelope):  # noqa: N802
         self.messages.append(message_from_bytes(envelope.content, policy=policy.default))
+        self.recipients.extend(envelope.rcpt_tos)
         return self.reply
 
 
@@ -40,6 +42,11 @@ async def stalled_connections(settings, monkeypatch):
     monkeypatch.setattr(settings, "smtp_url", AnyUrl(f"smtp://127.0.0.1:{port}"))
     yield writers
     server.close()
+
+
+async def deliver_due_mails(run_transaction):
+    while await run_transaction(deliver_next_mail):
+        pass
 
 
 async def test_mail_arrives_in_language_of_patient(create_patient, run_transaction, smtp_handler):
@@ -96,3 +103,22 @@ async def test_second_run_attempts_nothing_while_first_is_stalled(
     await first_run
 
     assert [mail.attempt_count for mail in await outbox.list_mails(other_patient.email)] == [0]
+
+
+async def test_mail_that_cannot_be_built_does_not_block_others(
+    create_patient, run_transaction, smtp_handler
+):
+    await create_patient(email="=?utf-8?q?line=0abreak?=@example.com")
+    patient = await create_patient()
+
+    await deliver_due_mails(run_transaction)
+
+    assert smtp_handler.recipients == [patient.email]
+
+
+async def test_encoded_word_in_recipient_stays_text(create_patient, run_transaction, smtp_handler):
+    patient = await create_patient(email="=?utf-8?q?other?=@example.com")
+
+    await run_transaction(deliver_next_mail)
+
+    assert smtp_handler.recipients == [patient.email]

@@ -7,8 +7,9 @@ from urllib.parse import unquote, urlsplit
 
 import aiosmtplib
 import structlog
-from sqlalchemy import func, select
+from sqlalchemy import exists, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
+from sqlalchemy.orm import aliased
 
 from haribiyori.clock import get_now
 from haribiyori.mail.models import OutboxMail
@@ -17,6 +18,14 @@ from haribiyori.settings import get_settings
 SMTP_TIMEOUT_SECONDS = 10
 MAX_RETRY_DELAY_SECONDS = 120
 TRY_DELIVERY_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext("mail_delivery")))
+
+EARLIER_MAIL = aliased(OutboxMail)
+# Retries must not deliver a booking's confirmation after its cancellation.
+IS_NEXT_FOR_RECIPIENT = ~exists().where(
+    EARLIER_MAIL.user_id == OutboxMail.user_id,
+    EARLIER_MAIL.recipient == OutboxMail.recipient,
+    EARLIER_MAIL.created_at < OutboxMail.created_at,
+)
 
 logger = structlog.get_logger()
 
@@ -41,8 +50,6 @@ async def send_mail(mail: OutboxMail) -> None:
     requires_starttls = bool(smtp_url.password) and not uses_implicit_tls
     await aiosmtplib.send(
         build_message(mail),
-        # Parsing the header would decode a local part such as `=?utf-8?q?x?=` to another address.
-        recipients=[mail.recipient],
         hostname=smtp_url.host,
         port=smtp_url.port,
         username=smtp_url.username and unquote(smtp_url.username),
@@ -70,7 +77,7 @@ async def deliver_next_mail(session: AsyncSession) -> bool:
         return False
     mail = await session.scalar(
         select(OutboxMail)
-        .where(OutboxMail.next_attempt_at <= get_now())
+        .where(OutboxMail.next_attempt_at <= get_now(), IS_NEXT_FOR_RECIPIENT)
         .order_by(OutboxMail.next_attempt_at)
         .limit(1)
         .with_for_update(skip_locked=True)

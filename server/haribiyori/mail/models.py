@@ -15,6 +15,7 @@ class OutboxMail(Base):
     recipient: Mapped[str]
     subject: Mapped[str]
     body: Mapped[str]
+    created_at: Mapped[CreationTime]
     attempt_count: Mapped[int] = mapped_column(default=0)
     next_attempt_at: Mapped[CreationTime] = mapped_column(index=True)
     expires_at: Mapped[datetime]

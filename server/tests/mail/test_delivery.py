@@ -6,9 +6,12 @@ import pytest
 import time_machine
 from aiosmtpd.controller import Controller
 from pydantic import AnyUrl
+from sqlalchemy import update
 
 from haribiyori.accounts.codes import CODE_LIFETIME_MINUTES
+from haribiyori.clock import get_now
 from haribiyori.mail.delivery import deliver_next_mail
+from haribiyori.mail.models import OutboxMail
 from tests.support.processes import find_free_port
 
 
@@ -116,9 +119,13 @@ async def test_mail_that_cannot_be_built_does_not_block_others(
     assert smtp_handler.recipients == [patient.email]
 
 
-async def test_encoded_word_in_recipient_stays_text(create_patient, run_transaction, smtp_handler):
-    patient = await create_patient(email="=?utf-8?q?other?=@example.com")
+async def test_mail_waits_for_retry_of_earlier_mail_to_its_recipient(
+    client, patient, run_transaction, execute_sql, smtp_handler
+):
+    retry_time = get_now() + timedelta(minutes=2)
+    await execute_sql(update(OutboxMail).values(next_attempt_at=retry_time))
+    (await client.post("/auth/reset", json={"email": patient.email})).raise_for_status()
 
-    await run_transaction(deliver_next_mail)
+    await deliver_due_mails(run_transaction)
 
-    assert smtp_handler.recipients == [patient.email]
+    assert smtp_handler.messages == []

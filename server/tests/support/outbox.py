@@ -13,7 +13,7 @@ class Outbox:
 
     async def list_mails(self, recipient):
         statement = select(OutboxMail).where(OutboxMail.recipient == recipient)
-        result = await self.execute_sql(statement.order_by(OutboxMail.next_attempt_at))
+        result = await self.execute_sql(statement.order_by(OutboxMail.created_at))
         return result.scalars().all()
 
     async def list_subjects(self, recipient):

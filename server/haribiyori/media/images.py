@@ -1,5 +1,7 @@
 """Validates and re-encodes uploaded images."""
 
+import struct
+from contextlib import suppress
 from dataclasses import dataclass
 from io import BytesIO
 
@@ -12,6 +14,7 @@ MAX_IMAGE_BYTES = 10 * 1024 * 1024
 MAX_PIXEL_COUNT = 52_000_000
 FULL_SIZE = (2560, 2560)
 THUMBNAIL_SIZE = (480, 480)
+MALFORMED_EXIF_ERRORS = (struct.error, LookupError, TypeError, AttributeError, ValueError)
 
 
 @dataclass(frozen=True)
@@ -29,6 +32,13 @@ def encode_image(image: Image.Image, image_format: str) -> bytes:
     return output.getvalue()
 
 
+def convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "I;16":
+        # `convert` clips 16-bit gray levels at 255, which turns the image white.
+        image = image.point(lambda level: level / 256)
+    return image.convert("RGBA" if image.has_transparency_data else "RGB")
+
+
 def decode_image(content: bytes) -> tuple[Image.Image, str]:
     """Return the upright pixels, at most FULL_SIZE and without metadata, and their format."""
     try:
@@ -37,8 +47,9 @@ def decode_image(content: bytes) -> tuple[Image.Image, str]:
         if source.width * source.height > MAX_PIXEL_COUNT:
             raise Image.DecompressionBombError
         source.thumbnail(FULL_SIZE)
-        mode = "RGBA" if source.has_transparency_data else "RGB"
-        image = ImageOps.exif_transpose(source).convert(mode)
+        with suppress(*MALFORMED_EXIF_ERRORS):
+            ImageOps.exif_transpose(source, in_place=True)
+        image = convert_to_rgb(source)
     except Image.DecompressionBombError as error:
         raise PayloadTooLargeError(f"Image exceeds {MAX_PIXEL_COUNT} pixels") from error
     except (OSError, SyntaxError, ValueError) as error:

@@ -1,7 +1,8 @@
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from tests.support.clients import build_image, read_error, read_json
 
@@ -76,6 +77,26 @@ async def test_image_is_stored_upright_without_metadata(patient):
     image = await download_image(patient, media["url"])
 
     assert (image.size, dict(image.getexif())) == ((48, 64), {})
+
+
+async def test_image_with_malformed_exif_is_stored_upright(patient):
+    orientation_entry = struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+    mistyped_entry = struct.pack("<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 4, b"abc")
+    exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2) + orientation_entry + mistyped_entry
+
+    response = await patient.upload_image(build_image(size=(64, 48), exif=exif + bytes(4)))
+
+    assert read_json(response)["height"] == 64
+
+
+async def test_16_bit_gray_keeps_its_brightness(patient):
+    output = BytesIO()
+    Image.new("I;16", (64, 48), 0x8000).save(output, "PNG")
+    media = read_json(await patient.upload_image(output.getvalue()))
+
+    image = await download_image(patient, media["url"])
+
+    assert image.getpixel((0, 0)) == (0x80, 0x80, 0x80)
 
 
 async def test_thumbnail_fits_480_pixels(patient):

@@ -55,7 +55,7 @@ def load_fields(source: str) -> dict[str, str]:
 
     fields = {}
     for key_node, value_node in root.value:
-        name = normalize_keyword(key_node.value)
+        name = normalize_keyword(str(key_node.value))
         if name in fields or not isinstance(value_node, yaml.ScalarNode):
             raise ArticleFileError(name, "expected exactly one value")
         if ACCIDENTAL_COMMENT.match(yaml_text, value_node.end_mark.index):

@@ -8,7 +8,9 @@ from haribiyori.articles.files import ArticleFile
 from haribiyori.articles.models import Article, ArticleImage
 from haribiyori.articles.queries import SELECT_ARTICLES
 from haribiyori.errors import NotFoundError
-from haribiyori.media.service import create_media
+from haribiyori.media.images import process_image
+from haribiyori.media.service import add_media
+from haribiyori.media.store import write_media_files
 
 
 def unpublish_images(images: Iterable[ArticleImage]) -> None:
@@ -25,7 +27,9 @@ async def store_image(
     for image in previous_images:
         if (image.source, image.content_hash) == (source, content_hash):
             return image
-    media = await create_media(session, content=content, is_public=True)
+    processed_image = process_image(content)
+    media = add_media(session, processed_image, is_public=True)
+    await write_media_files(media.id, processed_image)
     return ArticleImage(source=source, content_hash=content_hash, media=media)
 
 

@@ -12,6 +12,7 @@ from sqlalchemy.ext.asyncio import AsyncEngine
 from haribiyori.data_export.archive import ArchiveEntry
 from haribiyori.data_export.queries import stream_row_batches
 from haribiyori.data_export.tables import ExportedTable, build_media_table, list_exported_tables
+from haribiyori.errors import NotFoundError
 from haribiyori.media.schemas import MediaVariant
 from haribiyori.media.store import read_media_file
 
@@ -29,8 +30,8 @@ async def stream_json_array(engine: AsyncEngine, table: ExportedTable) -> AsyncI
     yield b"\n]\n"
 
 
-async def stream_photo(media_id: UUID) -> AsyncIterator[bytes]:
-    yield await read_media_file(media_id, MediaVariant.FULL)
+async def stream_bytes(content: bytes) -> AsyncIterator[bytes]:
+    yield content
 
 
 async def stream_export_entries(
@@ -40,5 +41,10 @@ async def stream_export_entries(
         yield ArchiveEntry(f"{table.model.__tablename__}.json", stream_json_array(engine, table))
     async for rows in stream_row_batches(engine, build_media_table(user_id)):
         for media in rows:
+            try:
+                content = await read_media_file(media["id"], MediaVariant.FULL)
+            except NotFoundError:
+                # A failed upload leaves a row without a file.
+                continue
             file_name = f"photos/{media['id']}{guess_extension(media['content_type'])}"
-            yield ArchiveEntry(file_name, stream_photo(media["id"]))
+            yield ArchiveEntry(file_name, stream_bytes(content))

@@ -18,7 +18,7 @@ from haribiyori.events.models import EventType
 from haribiyori.events.service import queue_clinic_event
 from haribiyori.links.models import Link
 from haribiyori.links.service import delete_user_links
-from haribiyori.media.service import delete_user_media
+from haribiyori.media.cleanup import delete_user_media
 from haribiyori.progress.models import ProgressReport
 from haribiyori.records.models import TreatmentRecord
 from haribiyori.waitlist.models import WaitlistEntry

@@ -1,10 +1,12 @@
-"""Deletes the images that nothing refers to."""
+"""Deletes the images that nothing refers to, and those of a purged account."""
 
 from datetime import timedelta
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, and_, exists, select, update
+from sqlalchemy import ColumnElement, and_, delete, exists, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from haribiyori.chat.models import ChatThread, Message
 from haribiyori.clock import get_now
 from haribiyori.media.models import Media
 from haribiyori.media.store import delete_media_files
@@ -59,3 +61,20 @@ async def delete_next_expired_media(session: AsyncSession) -> bool:
         return False
     await delete_media(session, media)
     return True
+
+
+async def delete_user_media(session: AsyncSession, *, user_id: UUID) -> None:
+    """Delete the patient's uploads and the photo messages of their threads, with the files.
+
+    A clinic's photo stays if its profile, a record or another thread also uses it.
+    """
+    thread_ids = select(ChatThread.id).where(ChatThread.user_id == user_id)
+    message_media_ids = await session.scalars(
+        delete(Message)
+        .where(Message.thread_id.in_(thread_ids), Message.media_id.is_not(None))
+        .returning(Message.media_id)
+    )
+    is_patient_media = (Media.user_id == user_id) | Media.id.in_(set(message_media_ids))
+    statement = select(Media).where(is_patient_media, match_unattached_media())
+    for media in await session.scalars(statement):
+        await delete_media(session, media)

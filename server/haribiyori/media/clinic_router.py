@@ -22,5 +22,5 @@ async def upload_clinic_media(
         CLINIC_UPLOAD_RATE_LIMIT, action="upload", subject=clinic.id
     )
     content = await read_uploaded_file(request)
-    media = await service.create_media(session, content=content, clinic_id=clinic.id)
+    media = await service.store_upload(session, content, clinic_id=clinic.id)
     return MediaRead.model_validate(media)

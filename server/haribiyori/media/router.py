@@ -52,5 +52,5 @@ async def upload_media(
         get_settings().upload_rate_limit, action="upload", subject=user.id
     )
     content = await read_uploaded_file(request)
-    media = await service.create_media(session, content=content, user_id=user.id)
+    media = await service.store_upload(session, content, user_id=user.id)
     return MediaRead.model_validate(media)

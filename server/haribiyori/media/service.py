@@ -1,17 +1,14 @@
 from collections.abc import Collection
 from uuid import UUID, uuid4
 
-from sqlalchemy import delete, select
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from haribiyori.chat.models import ChatThread, Message
 from haribiyori.concurrency import run_cpu_bound
 from haribiyori.errors import InvalidRequestError
-from haribiyori.media.cleanup import delete_media, match_unattached_media
-from haribiyori.media.images import process_image
+from haribiyori.media.images import ProcessedImage, process_image
 from haribiyori.media.models import Media
-from haribiyori.media.schemas import MediaVariant
-from haribiyori.media.store import write_media_file
+from haribiyori.media.store import write_media_files
 
 
 async def release_connection(session: AsyncSession) -> None:
@@ -19,15 +16,14 @@ async def release_connection(session: AsyncSession) -> None:
     await session.commit()
 
 
-async def create_media(
+def add_media(
     session: AsyncSession,
+    image: ProcessedImage,
     *,
-    content: bytes,
     user_id: UUID | None = None,
     clinic_id: UUID | None = None,
     is_public: bool = False,
 ) -> Media:
-    image = await run_cpu_bound(process_image, content)
     media = Media(
         id=uuid4(),
         user_id=user_id,
@@ -37,9 +33,22 @@ async def create_media(
         width=image.width,
         height=image.height,
     )
-    await write_media_file(media.id, MediaVariant.FULL, image.full_content)
-    await write_media_file(media.id, MediaVariant.THUMBNAIL, image.thumbnail_content)
     session.add(media)
+    return media
+
+
+async def store_upload(
+    session: AsyncSession,
+    content: bytes,
+    *,
+    user_id: UUID | None = None,
+    clinic_id: UUID | None = None,
+) -> Media:
+    image = await run_cpu_bound(process_image, content)
+    media = add_media(session, image, user_id=user_id, clinic_id=clinic_id)
+    # The row comes first: the cleanup and the purge cannot find a file that has none.
+    await session.commit()
+    await write_media_files(media.id, image)
     return media
 
 
@@ -55,20 +64,3 @@ async def require_clinic_media(
         raise InvalidRequestError(
             {field_name: f"Media {min(unknown_ids)} was not uploaded by this clinic"}
         )
-
-
-async def delete_user_media(session: AsyncSession, *, user_id: UUID) -> None:
-    """Delete the patient's uploads and the photo messages of their threads, with the files.
-
-    A clinic's photo stays if its profile, a record or another thread also uses it.
-    """
-    thread_ids = select(ChatThread.id).where(ChatThread.user_id == user_id)
-    message_media_ids = await session.scalars(
-        delete(Message)
-        .where(Message.thread_id.in_(thread_ids), Message.media_id.is_not(None))
-        .returning(Message.media_id)
-    )
-    is_patient_media = (Media.user_id == user_id) | Media.id.in_(set(message_media_ids))
-    statement = select(Media).where(is_patient_media, match_unattached_media())
-    for media in await session.scalars(statement):
-        await delete_media(session, media)

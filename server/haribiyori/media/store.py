@@ -8,6 +8,7 @@ from uuid import UUID
 from obstore.store import LocalStore, S3Store
 
 from haribiyori.errors import NotFoundError
+from haribiyori.media.images import ProcessedImage
 from haribiyori.media.schemas import MediaVariant
 from haribiyori.settings import get_settings
 
@@ -34,8 +35,13 @@ def build_object_key(media_id: UUID, variant: MediaVariant) -> str:
     return f"{variant}/{media_id}"
 
 
-async def write_media_file(media_id: UUID, variant: MediaVariant, content: bytes) -> None:
-    await get_object_store().put_async(build_object_key(media_id, variant), content)
+async def write_media_files(media_id: UUID, image: ProcessedImage) -> None:
+    contents = {
+        MediaVariant.FULL: image.full_content,
+        MediaVariant.THUMBNAIL: image.thumbnail_content,
+    }
+    for variant, content in contents.items():
+        await get_object_store().put_async(build_object_key(media_id, variant), content)
 
 
 async def read_media_file(media_id: UUID, variant: MediaVariant) -> bytes:

@@ -9,9 +9,10 @@ import pytest
 
 from haribiyori.data_export import queries
 from haribiyori.data_export.tables import list_exported_tables
+from haribiyori.media.store import delete_media_files
 from tests.support import patient_data
 from tests.support.chat import open_thread, send_texts
-from tests.support.clients import read_error
+from tests.support.clients import read_error, read_json
 
 # Codes and unsent mail hold secrets. Slot occupancy repeats the times of a booking.
 UNEXPORTED_TABLE_NAMES = {"mailed_code", "outbox_mail", "booking_slot"}
@@ -72,6 +73,13 @@ async def test_exported_photo_equals_stored_photo(patient, archive, media_ids):
     response = await patient.get(f"/media/{media_ids.shared_record_photo}")
 
     assert archive.read(f"photos/{media_ids.shared_record_photo}.jpg") == response.content
+
+
+async def test_missing_file_does_not_abort_export(patient):
+    media = read_json(await patient.upload_image())
+    await delete_media_files(media["id"])
+
+    assert list_photo_names(await download_archive(patient)) == set()
 
 
 async def test_export_omits_unshared_record(archive):

@@ -65,3 +65,12 @@ async def test_exhausted_pool_gives_503(deployment, patient):
     await asyncio.gather(*requests)
 
     assert read_error(first_response) == UNAVAILABLE
+
+
+async def test_upload_that_is_not_committed_leaves_no_file(deployment, patient):
+    stored_paths = set(deployment.media_directory.rglob("*"))
+
+    async with deployment.postgres.keep_rejecting_writes("media"):
+        await patient.upload_image()
+
+    assert set(deployment.media_directory.rglob("*")) == stored_paths

@@ -5,8 +5,11 @@ import pytest
 import time_machine
 
 from haribiyori.clock import get_now
-from haribiyori.media.cleanup import delete_next_expired_media, mark_unattached_media
-from haribiyori.media.service import delete_user_media
+from haribiyori.media.cleanup import (
+    delete_next_expired_media,
+    delete_user_media,
+    mark_unattached_media,
+)
 from tests.support.chat import open_thread, send_message, send_photo
 from tests.support.clients import read_json
 from tests.support.treatment import put_link, put_record

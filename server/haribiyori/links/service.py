@@ -8,15 +8,17 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import selectinload
 
 from haribiyori.accounts.models import User
-from haribiyori.clinics.external_ids import get_by_external_id
 from haribiyori.clinics.service import lock_clinic
 from haribiyori.clock import get_now
+from haribiyori.errors import NotFoundError
 from haribiyori.events.models import EventType
 from haribiyori.events.service import queue_clinic_event
 from haribiyori.links.models import Link
 from haribiyori.links.queries import find_active_link
 from haribiyori.links.schemas import LinkWrite
 from haribiyori.realtime.changes import ResourceName, queue_resource_change
+
+LOCK_LINKS = select(Link).options(selectinload(Link.patient)).with_for_update()
 
 
 def hash_email(email: str) -> str:
@@ -57,11 +59,26 @@ async def activate_link(session: AsyncSession, link: Link, user: User) -> None:
     )
 
 
-def deactivate_link(session: AsyncSession, link: Link) -> None:
+async def deactivate_link(session: AsyncSession, link: Link) -> None:
+    """End `link`. A second chart of its patient at the clinic becomes active in its place."""
+    user = link.patient
+    if user is None:
+        return
     notify_app(session, link)
     link.user_id = None
     link.linked_at = None
     link.account_email_hashes = []
+
+    # Waiting could deadlock with the patient's verification or deletion, which lock both charts.
+    second_link = await session.scalar(
+        select(Link)
+        .where(Link.clinic_id == link.clinic_id, Link.id != link.id, match_pending_link(user))
+        .order_by(Link.external_id)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    if second_link:
+        await activate_link(session, second_link, user)
 
 
 def is_linked_patient(link: Link, request: LinkWrite) -> bool:
@@ -88,17 +105,12 @@ async def put_link(
 ) -> Link:
     await lock_clinic(session, clinic_id)
     await lock_email(session, request.email)
-    link = await session.scalar(
-        select(Link)
-        .where(Link.clinic_id == clinic_id, Link.external_id == external_id)
-        .options(selectinload(Link.patient))
-        .with_for_update()
-    )
+    link = await session.scalar(LOCK_LINKS.filter_by(clinic_id=clinic_id, external_id=external_id))
     if link is None:
         link = Link(id=uuid4(), clinic_id=clinic_id, external_id=external_id)
         session.add(link)
     elif not is_linked_patient(link, request):
-        deactivate_link(session, link)
+        await deactivate_link(session, link)
 
     link.email_hash = hash_email(request.email)
     link.birth_year = request.birth_year
@@ -115,8 +127,10 @@ async def put_link(
 
 async def delete_link(session: AsyncSession, *, clinic_id: UUID, external_id: str) -> None:
     await lock_clinic(session, clinic_id)
-    link = await get_by_external_id(session, Link, clinic_id=clinic_id, external_id=external_id)
-    notify_app(session, link)
+    link = await session.scalar(LOCK_LINKS.filter_by(clinic_id=clinic_id, external_id=external_id))
+    if link is None:
+        raise NotFoundError("Link", external_id)
+    await deactivate_link(session, link)
     await session.delete(link)
 
 

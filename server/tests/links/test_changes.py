@@ -73,6 +73,22 @@ async def test_clinic_deletes_link(patient, clinic, link):
     assert await list_linked_clinic_ids(patient) == []
 
 
+async def test_second_chart_becomes_active_when_first_is_deleted(patient, clinic, link):
+    await put_link(clinic, patient.email, "second-chart")
+
+    await clinic.delete("/links/chart-1")
+
+    assert await list_linked_clinic_ids(patient) == [clinic.id]
+
+
+async def test_second_chart_becomes_active_when_first_is_corrected(patient, clinic, link):
+    await put_link(clinic, patient.email, "second-chart")
+
+    await put_link(clinic, "someone-else@example.com")
+
+    assert await list_linked_clinic_ids(patient) == [clinic.id]
+
+
 async def test_other_clinic_cannot_delete_link(other_clinic, link):
     assert (await other_clinic.delete("/links/chart-1")).status_code == 404
 

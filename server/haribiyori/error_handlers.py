@@ -1,8 +1,5 @@
 """Converts exceptions to the `{code, message}` response body."""
 
-from collections.abc import Mapping, Sequence
-from typing import Any
-
 import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
@@ -20,8 +17,7 @@ from haribiyori.errors import (
 )
 from haribiyori.outages import POSSIBLE_OUTAGE_ERRORS, is_outage
 from haribiyori.request_log import REQUEST_ID_HEADER, get_request_id
-
-MAX_FIELD_ERROR_COUNT = 20
+from haribiyori.validation import convert_validation_issues
 
 logger = structlog.get_logger()
 
@@ -29,31 +25,6 @@ logger = structlog.get_logger()
 def build_error_response(error: ApiError) -> JSONResponse:
     return JSONResponse(
         error.body.model_dump(by_alias=True, exclude_none=True), error.status_code, error.headers
-    )
-
-
-def get_field_path(issue: Mapping[str, Any]) -> str:
-    """Return `items.3.start` for the location `("body", "items", 3, "start")`."""
-    source, *path = issue["loc"]
-    if not path or issue["type"] == "json_invalid":
-        return str(source)
-    return ".".join(str(part) for part in path)
-
-
-def describe_issue(issue: Mapping[str, Any]) -> str:
-    match issue:
-        case {"type": "json_invalid", "loc": ("body", position), "ctx": {"error": reason}}:
-            return f"Invalid JSON at character {position}: {reason}"
-        # FastAPI leaves a body of any other content type unparsed.
-        case {"loc": ("body",), "input": bytes()}:
-            return "Content-Type must be application/json"
-        case _:
-            return str(issue["msg"])
-
-
-def convert_validation_issues(issues: Sequence[Mapping[str, Any]]) -> ApiError:
-    return InvalidRequestError(
-        {get_field_path(issue): describe_issue(issue) for issue in issues[:MAX_FIELD_ERROR_COUNT]}
     )
 
 

@@ -1,20 +1,14 @@
 """Reads the language and the form of the deletion page, and renders its templates."""
 
 from dataclasses import dataclass
-from typing import TypeVar
 
 from fastapi import Request
 from fastapi.responses import HTMLResponse
 from jinja2 import Environment, PackageLoader, StrictUndefined
-from pydantic import ValidationError
 
 from haribiyori.accounts.models import Locale
 from haribiyori.deletion.page_texts import PAGE_TEXTS
-from haribiyori.error_handlers import convert_validation_issues
 from haribiyori.errors import ApiError, RateLimitedError
-from haribiyori.schemas import Schema
-
-Form = TypeVar("Form", bound=Schema)
 
 TEMPLATES = Environment(
     loader=PackageLoader("haribiyori.deletion"), autoescape=True, undefined=StrictUndefined
@@ -32,12 +26,6 @@ RESPONSE_HEADERS = {
 class DeletionPage:
     locale: Locale
     form_values: dict[str, str]
-
-    def parse_form(self, schema: type[Form]) -> Form:
-        try:
-            return schema.model_validate(self.form_values)
-        except ValidationError as error:
-            raise convert_validation_issues(error.errors()) from error
 
     def render_template(self, template_name: str, error: ApiError | None = None) -> HTMLResponse:
         field_errors = error.body.field_errors if error else None

@@ -13,6 +13,7 @@ from haribiyori.deletion.schemas import DeletionConfirmation, DeletionRequest
 from haribiyori.deletion.service import delete_account
 from haribiyori.dependencies import AppResources, Session
 from haribiyori.errors import ApiError
+from haribiyori.validation import parse_input
 
 CurrentPage = Annotated[DeletionPage, Depends(read_page)]
 
@@ -32,7 +33,7 @@ async def request_deletion_code(
 ) -> HTMLResponse:
     try:
         await enforce_auth_rate_limit(request, resources)
-        form = page.parse_form(DeletionRequest)
+        form = parse_input(DeletionRequest, page.form_values, source="form")
         await send_code_to_account(session, email=form.email, code_type=DELETION_CODE)
     except ApiError as error:
         return page.render_template("email.html", error)
@@ -45,7 +46,7 @@ async def confirm_deletion(
 ) -> HTMLResponse:
     try:
         await enforce_auth_rate_limit(request, resources)
-        form = page.parse_form(DeletionConfirmation)
+        form = parse_input(DeletionConfirmation, page.form_values, source="form")
         user = await lock_user_by_code(
             session,
             email=form.email,

@@ -2,36 +2,26 @@
 
 from collections.abc import Awaitable, Callable
 from functools import partial
-from typing import Any, TypeVar
+from typing import Any
 
 import socketio
 import structlog
-from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.chat import read_state, service
 from haribiyori.chat.participants import Participant, authenticate_participant
 from haribiyori.chat.schemas import SocketMarkReadRequest, SocketMessageRequest
-from haribiyori.error_handlers import convert_validation_issues
 from haribiyori.errors import ApiError, InternalError, ServiceUnavailableError
 from haribiyori.outages import is_outage
 from haribiyori.realtime.credentials import SocketCredential, build_credential
 from haribiyori.realtime.schemas import SocketHandshake
 from haribiyori.resources import Resources
 from haribiyori.schemas import Schema
+from haribiyori.validation import parse_input
 
-Payload = TypeVar("Payload", bound=Schema)
 Operation = Callable[[AsyncSession, Participant, object], Awaitable[Schema]]
 
 logger = structlog.get_logger()
-
-
-def parse_payload(schema: type[Payload], payload: object) -> Payload:
-    try:
-        return schema.model_validate(payload)
-    except ValidationError as error:
-        issues = [{**issue, "loc": ("payload", *issue["loc"])} for issue in error.errors()]
-        raise convert_validation_issues(issues) from None
 
 
 def serialize_error(error: Exception) -> dict[str, Any]:
@@ -56,7 +46,7 @@ class SocketHandlers:
 
     async def accept_socket(self, socket_id: str, environ: object, auth: object) -> None:
         try:
-            token = parse_payload(SocketHandshake, auth).token
+            token = parse_input(SocketHandshake, auth, source="auth").token
             async with self.resources.open_transaction() as session:
                 participant = await authenticate_participant(session, token)
             self.credentials_by_socket[socket_id] = build_credential(token, participant.role)
@@ -84,7 +74,7 @@ class SocketHandlers:
     async def send_message(
         self, session: AsyncSession, sender: Participant, payload: object
     ) -> Schema:
-        request = parse_payload(SocketMessageRequest, payload)
+        request = parse_input(SocketMessageRequest, payload, source="payload")
         rate_limiter = self.resources.rate_limiter
         return await service.send_message(
             session, rate_limiter, sender=sender, thread_id=request.thread_id, request=request
@@ -93,7 +83,7 @@ class SocketHandlers:
     async def mark_thread_read(
         self, session: AsyncSession, reader: Participant, payload: object
     ) -> Schema:
-        request = parse_payload(SocketMarkReadRequest, payload)
+        request = parse_input(SocketMarkReadRequest, payload, source="payload")
         return await read_state.mark_thread_read(
             session, reader=reader, thread_id=request.thread_id, sequence=request.sequence
         )

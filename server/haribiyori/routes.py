@@ -15,6 +15,7 @@ from haribiyori.clinics.router import router as clinics_router
 from haribiyori.coupons.clinic_router import router as coupons_clinic_router
 from haribiyori.coupons.router import router as coupons_router
 from haribiyori.data_export.router import router as data_export_router
+from haribiyori.deletion.page_router import router as deletion_page_router
 from haribiyori.deletion.router import router as deletion_router
 from haribiyori.events.clinic_router import router as events_clinic_router
 from haribiyori.favorites.router import router as favorites_router
@@ -52,6 +53,7 @@ PATIENT_ROUTERS = (
     calendar_files_router,
     profiles_router,
     deletion_router,
+    deletion_page_router,
     data_export_router,
     health_router,
 )

@@ -12,7 +12,6 @@ from pydantic import (
     ConfigDict,
     Field,
     StringConstraints,
-    WithJsonSchema,
 )
 from pydantic.alias_generators import to_camel
 
@@ -65,8 +64,6 @@ Label = Annotated[
         strip_whitespace=True, min_length=1, max_length=100, pattern=SINGLE_LINE_PATTERN
     ),
 ]
-# For ids in the most frequent responses: a `UUID` object is slow to serialize.
-UuidText = Annotated[str, WithJsonSchema({"type": "string", "format": "uuid"})]
 Timestamp = Annotated[
     AwareDatetime, BeforeValidator(reject_unix_time), AfterValidator(convert_to_utc)
 ]

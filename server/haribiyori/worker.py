@@ -13,7 +13,7 @@ from haribiyori.media.tasks import delete_unattached_media
 from haribiyori.settings import get_settings
 from haribiyori.slots.tasks import delete_past_slots
 from haribiyori.startup import check_database_connection, check_media_store, exit_on_operator_error
-from haribiyori.waitlist.tasks import notify_waiting_patients
+from haribiyori.waitlist.tasks import delete_past_waitlist_entries, notify_waiting_patients
 
 BROKER_TIMEOUT_SECONDS = 5
 TASK_INTERVAL_SECONDS = {
@@ -23,6 +23,7 @@ TASK_INTERVAL_SECONDS = {
     delete_past_slots: 3600,
     purge_deleted_accounts: 3600,
     notify_waiting_patients: 5,
+    delete_past_waitlist_entries: 3600,
     delete_unattached_media: 3600,
     mail_unread_replies: 60,
 }

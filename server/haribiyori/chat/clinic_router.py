@@ -43,17 +43,17 @@ async def send_clinic_message(
     resources: AppResources,
     clinic: ClinicParticipant,
     id: UUID,
-    body: schemas.MessageRequest,
+    request: schemas.MessageRequest,
 ) -> schemas.MessageRead:
     return await service.send_message(
-        session, resources.rate_limiter, sender=clinic, thread_id=id, request=body
+        session, resources.rate_limiter, sender=clinic, thread_id=id, request=request
     )
 
 
 @router.post("/{id}/read")
 async def mark_clinic_thread_read(
-    session: Session, clinic: ClinicParticipant, id: UUID, body: schemas.MarkReadRequest
+    session: Session, clinic: ClinicParticipant, id: UUID, request: schemas.MarkReadRequest
 ) -> schemas.ThreadUnreadCount:
     return await read_state.mark_thread_read(
-        session, reader=clinic, thread_id=id, sequence=body.sequence
+        session, reader=clinic, thread_id=id, sequence=request.sequence
     )

@@ -1,4 +1,4 @@
-"""How far each side has read a thread, and the mail about a reply that stays unread."""
+"""How far each side has read a thread."""
 
 from datetime import timedelta
 from uuid import UUID
@@ -6,14 +6,12 @@ from uuid import UUID
 from sqlalchemy import func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from haribiyori.chat.mails import UNREAD_REPLY_MAIL
 from haribiyori.chat.models import ChatRole, ChatThread, Message, ReadState
 from haribiyori.chat.notices import notify_participant
 from haribiyori.chat.participants import Participant
-from haribiyori.chat.queries import SELECT_THREAD_DETAILS, get_thread
+from haribiyori.chat.queries import get_thread
 from haribiyori.chat.schemas import ReadReceipt, ThreadUnreadCount
 from haribiyori.clock import get_now
-from haribiyori.mail.service import queue_notice
 
 UNREAD_MAIL_DELAY = timedelta(minutes=15)
 
@@ -62,17 +60,3 @@ async def mark_thread_read(
     receipt = ReadReceipt(thread_id=thread.id, sequence=sequence)
     notify_participant(session, thread, reader.role.peer, "thread:read", receipt)
     return build_unread_count(thread, reader.role)
-
-
-async def mail_next_unread_reply(session: AsyncSession) -> bool:
-    thread = await session.scalar(
-        SELECT_THREAD_DETAILS.where(ChatThread.unread_mail_due_at <= get_now())
-        .limit(1)
-        .with_for_update(of=ChatThread, skip_locked=True)
-    )
-    if thread is None:
-        return False
-    thread.unread_mail_due_at = None
-    values = {"clinic_name": thread.clinic.name}
-    queue_notice(session, user=thread.patient, template=UNREAD_REPLY_MAIL, values=values)
-    return True

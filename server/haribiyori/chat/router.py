@@ -23,10 +23,10 @@ async def list_threads(
 
 @router.post("")
 async def open_thread(
-    session: Session, patient: PatientParticipant, body: schemas.ThreadRequest
+    session: Session, patient: PatientParticipant, request: schemas.ThreadRequest
 ) -> schemas.ThreadRead:
     """Returns the patient's one thread with the clinic, which it creates on first use."""
-    thread = await service.open_thread(session, user_id=patient.id, clinic_id=body.clinic_id)
+    thread = await service.open_thread(session, user_id=patient.id, clinic_id=request.clinic_id)
     return schemas.ThreadRead.model_validate(thread)
 
 
@@ -43,17 +43,17 @@ async def send_message(
     resources: AppResources,
     patient: PatientParticipant,
     id: UUID,
-    body: schemas.MessageRequest,
+    request: schemas.MessageRequest,
 ) -> schemas.MessageRead:
     return await service.send_message(
-        session, resources.rate_limiter, sender=patient, thread_id=id, request=body
+        session, resources.rate_limiter, sender=patient, thread_id=id, request=request
     )
 
 
 @router.post("/{id}/read")
 async def mark_thread_read(
-    session: Session, patient: PatientParticipant, id: UUID, body: schemas.MarkReadRequest
+    session: Session, patient: PatientParticipant, id: UUID, request: schemas.MarkReadRequest
 ) -> schemas.ThreadUnreadCount:
     return await read_state.mark_thread_read(
-        session, reader=patient, thread_id=id, sequence=body.sequence
+        session, reader=patient, thread_id=id, sequence=request.sequence
     )

@@ -1,4 +1,4 @@
-from haribiyori.chat.read_state import mail_next_unread_reply
+from haribiyori.chat.notices import mail_next_unread_reply
 from haribiyori.jobs import drain_queue
 
 

@@ -2,11 +2,9 @@ from fastapi import APIRouter
 
 from haribiyori.accounts.dependencies import CurrentUser
 from haribiyori.deletion import service
-from haribiyori.deletion.page_router import router as page_router
 from haribiyori.dependencies import Session
 
 router = APIRouter()
-router.include_router(page_router)
 
 
 @router.delete("/me", status_code=204)

@@ -1,8 +1,5 @@
 """Finds the entries for which a time has opened, and notifies their patients."""
 
-from datetime import timedelta
-
-from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import contains_eager
 
@@ -53,9 +50,3 @@ async def process_changed_entries(session: AsyncSession) -> bool:
         else:
             entry.offered_starts = list(fitting_starts)
     return len(rows) == BATCH_SIZE
-
-
-async def delete_past_entries(session: AsyncSession) -> None:
-    # The day before yesterday in UTC has ended in every time zone.
-    yesterday = get_now().date() - timedelta(days=1)
-    await session.execute(delete(WaitlistEntry).where(WaitlistEntry.date < yesterday))

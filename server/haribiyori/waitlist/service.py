@@ -1,5 +1,6 @@
-"""What a patient does with the waitlist."""
+"""Creates, lists and ends waitlist entries."""
 
+from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import delete, func, select
@@ -83,7 +84,7 @@ async def create_entry(
     return entry
 
 
-async def get_entry(session: AsyncSession, *, user_id: UUID, entry_id: UUID) -> WaitlistEntry:
+async def lock_entry(session: AsyncSession, *, user_id: UUID, entry_id: UUID) -> WaitlistEntry:
     statement = select(WaitlistEntry).filter_by(id=entry_id, user_id=user_id).with_for_update()
     entry = await session.scalar(statement)
     if entry is None:
@@ -92,9 +93,15 @@ async def get_entry(session: AsyncSession, *, user_id: UUID, entry_id: UUID) -> 
 
 
 async def acknowledge_entry(session: AsyncSession, *, user_id: UUID, entry_id: UUID) -> None:
-    entry = await get_entry(session, user_id=user_id, entry_id=entry_id)
+    entry = await lock_entry(session, user_id=user_id, entry_id=entry_id)
     entry.is_acknowledged = entry.notified_at is not None
 
 
 async def delete_entry(session: AsyncSession, *, user_id: UUID, entry_id: UUID) -> None:
-    await session.delete(await get_entry(session, user_id=user_id, entry_id=entry_id))
+    await session.delete(await lock_entry(session, user_id=user_id, entry_id=entry_id))
+
+
+async def delete_past_entries(session: AsyncSession) -> None:
+    # The day before yesterday in UTC has ended in every time zone.
+    yesterday = get_now().date() - timedelta(days=1)
+    await session.execute(delete(WaitlistEntry).where(WaitlistEntry.date < yesterday))

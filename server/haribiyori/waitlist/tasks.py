@@ -1,7 +1,11 @@
 from haribiyori.jobs import drain_queue, run_transaction
-from haribiyori.waitlist.notices import delete_past_entries, process_changed_entries
+from haribiyori.waitlist import service
+from haribiyori.waitlist.notices import process_changed_entries
 
 
 def notify_waiting_patients() -> None:
     drain_queue(process_changed_entries)
-    run_transaction(delete_past_entries)
+
+
+def delete_past_waitlist_entries() -> None:
+    run_transaction(service.delete_past_entries)

@@ -3,7 +3,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
-from haribiyori.chat.read_state import mail_next_unread_reply
+from haribiyori.chat.notices import mail_next_unread_reply
 from haribiyori.clock import get_now
 from tests.support.chat import list_threads, mark_read, send_texts
 

@@ -6,7 +6,7 @@ import pytest
 from sqlalchemy import select, update
 
 from haribiyori.waitlist.models import WaitlistEntry
-from haribiyori.waitlist.notices import delete_past_entries
+from haribiyori.waitlist.service import delete_past_entries
 from tests.support.clients import read_error, read_invalid_fields, read_items, read_json
 
 

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 
 from haribiyori.accounts import service, tokens
-from haribiyori.accounts.dependencies import AUTH_RATE_LIMIT
+from haribiyori.accounts.dependencies import AUTH_RATE_LIMIT, PatientCredentials
 from haribiyori.accounts.errors import (
     BirthYearRequiredError,
     EmailTakenError,
@@ -11,6 +11,7 @@ from haribiyori.accounts.errors import (
 from haribiyori.accounts.schemas import (
     AuthResponse,
     LoginRequest,
+    LogoutRequest,
     RefreshRequest,
     ResetConfirmRequest,
     ResetRequest,
@@ -45,9 +46,18 @@ async def refresh_tokens(session: Session, request: RefreshRequest) -> AuthRespo
     return await tokens.rotate_refresh_token(session, request.refresh_token)
 
 
-@router.post("/logout", status_code=204)
-async def log_out(session: Session, request: RefreshRequest) -> None:
-    await tokens.revoke_sign_in(session, request.refresh_token)
+# The empty security requirement makes the access token optional.
+@router.post("/logout", status_code=204, openapi_extra={"security": [{}]})
+async def log_out(
+    session: Session, credentials: PatientCredentials, request: LogoutRequest | None = None
+) -> None:
+    """Signs out the device of `refreshToken` or, without one, of the access token."""
+    if request and request.refresh_token:
+        await tokens.revoke_refresh_token(session, request.refresh_token)
+    elif credentials:
+        await tokens.revoke_access_token(session, credentials.credentials)
+    else:
+        raise InvalidRequestError({"refreshToken": "Required without a Bearer access token"})
 
 
 @router.post("/reset", status_code=204, dependencies=[AUTH_RATE_LIMIT])

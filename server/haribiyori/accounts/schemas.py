@@ -78,6 +78,10 @@ class RefreshRequest(Schema):
     refresh_token: Label
 
 
+class LogoutRequest(Schema):
+    refresh_token: Label | None = None
+
+
 class ResetRequest(Schema):
     email: Email
 

@@ -115,7 +115,12 @@ async def rotate_refresh_token(session: AsyncSession, refresh_token: str) -> Aut
     return build_auth_response(sign_in, successor)
 
 
-async def revoke_sign_in(session: AsyncSession, refresh_token: str) -> None:
+async def revoke_access_token(session: AsyncSession, access_token: str) -> None:
+    claims = decode_access_token(access_token)
+    await session.execute(delete(SignIn).where(SignIn.id == claims.sign_in_id))
+
+
+async def revoke_refresh_token(session: AsyncSession, refresh_token: str) -> None:
     await session.execute(delete(SignIn).where(match_refresh_token(refresh_token)))
 
 

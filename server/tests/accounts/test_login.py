@@ -5,7 +5,7 @@ import pytest
 
 from haribiyori.accounts.attempts import PASSWORD_LIMIT
 from haribiyori.clock import get_now
-from tests.support.clients import PASSWORD, read_error, read_json
+from tests.support.clients import PASSWORD, read_error, read_invalid_fields, read_json
 
 
 async def log_in(client, email, password=PASSWORD):
@@ -101,3 +101,13 @@ async def test_logout_revokes_access_token(client, patient):
     await client.post("/auth/logout", json={"refreshToken": patient.refresh_token})
 
     assert read_error(await patient.get("/bookings")) == (401, "unauthorized")
+
+
+async def test_logout_with_access_token_revokes_refresh_token(client, patient):
+    await patient.post("/auth/logout")
+
+    assert read_error(await refresh_tokens(client, patient.refresh_token)) == (401, "unauthorized")
+
+
+async def test_logout_without_any_token_is_refused(client):
+    assert read_invalid_fields(await client.post("/auth/logout")) == ["refreshToken"]

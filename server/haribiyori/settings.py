@@ -10,7 +10,6 @@ from pydantic import (
     BeforeValidator,
     Field,
     HttpUrl,
-    PostgresDsn,
     RedisDsn,
     SecretStr,
     UrlConstraints,
@@ -43,7 +42,8 @@ class Settings(BaseSettings):
         hide_input_in_errors=True, env_ignore_empty=True, str_strip_whitespace=True
     )
 
-    database_url: PostgresDsn
+    # PostgresDsn would refuse a Unix socket, whose URL has no host.
+    database_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["postgresql", "postgres"])]
     redis_url: RedisDsn
     secret_key: SecretStr = Field(min_length=32)
     public_url: Annotated[str, AfterValidator(normalize_base_url)]

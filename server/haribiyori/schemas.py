@@ -31,6 +31,12 @@ class Schema(BaseModel):
     )
 
 
+class StrictSchema(Schema):
+    """Refuses unknown fields, so that a misspelled optional one does not get its default."""
+
+    model_config = ConfigDict(extra="forbid")
+
+
 def normalize_newlines(value: object) -> object:
     return value.replace("\r\n", "\n") if isinstance(value, str) else value
 

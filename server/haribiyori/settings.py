@@ -10,6 +10,7 @@ from pydantic import (
     BeforeValidator,
     Field,
     HttpUrl,
+    PostgresDsn,
     RedisDsn,
     SecretStr,
     UrlConstraints,
@@ -42,8 +43,10 @@ class Settings(BaseSettings):
         hide_input_in_errors=True, env_ignore_empty=True, str_strip_whitespace=True
     )
 
-    # PostgresDsn would refuse a Unix socket, whose URL has no host.
-    database_url: Annotated[AnyUrl, UrlConstraints(allowed_schemes=["postgresql", "postgres"])]
+    # The URL of a Unix socket has no host.
+    database_url: Annotated[
+        PostgresDsn, UrlConstraints(allowed_schemes=["postgresql", "postgres"], host_required=False)
+    ]
     redis_url: RedisDsn
     secret_key: SecretStr = Field(min_length=32)
     public_url: Annotated[str, AfterValidator(normalize_base_url)]

@@ -111,6 +111,7 @@ class UserRead(PatientSummary):
     consent_version: str
     consented_at: datetime
     created_at: datetime
+    deletion_requested_at: datetime | None
 
 
 class AuthResponse(Schema):

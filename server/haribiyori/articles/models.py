@@ -48,11 +48,15 @@ class Article(Base):
     cover_source: Mapped[str | None]
     published_at: Mapped[CreationTime]
 
-    images: Mapped[list[ArticleImage]] = relationship(
+    image_details: Mapped[list[ArticleImage]] = relationship(
         lazy="raise", cascade="all, delete-orphan", order_by=ArticleImage.source
     )
 
     @property
+    def images(self) -> list[str]:
+        return [image.media.url for image in self.image_details]
+
+    @property
     def cover(self) -> Media | None:
-        covers = (image.media for image in self.images if image.source == self.cover_source)
+        covers = (image.media for image in self.image_details if image.source == self.cover_source)
         return next(covers, None)

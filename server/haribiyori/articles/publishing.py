@@ -39,14 +39,16 @@ async def publish_article(session: AsyncSession, file: ArticleFile) -> Article:
         SELECT_ARTICLES.where(Article.slug == fields.slug, Article.language == fields.language)
     )
     if article is None:
-        article = Article(slug=fields.slug, language=fields.language, images=[])
+        article = Article(slug=fields.slug, language=fields.language, image_details=[])
 
     images = [
-        await store_image(session, source=source, content=content, previous_images=article.images)
+        await store_image(
+            session, source=source, content=content, previous_images=article.image_details
+        )
         for source, content in file.image_contents_by_source.items()
     ]
-    unpublish_images(set(article.images) - set(images))
-    article.images = images
+    unpublish_images(set(article.image_details) - set(images))
+    article.image_details = images
     article.cover_source = file.cover_source
     article.title = fields.title
     article.category = fields.category
@@ -73,6 +75,6 @@ async def withdraw_articles(
     if not articles:
         raise NotFoundError("Article", f"{slug!r} in {language or 'any language'}")
     for article in articles:
-        unpublish_images(article.images)
+        unpublish_images(article.image_details)
         await session.delete(article)
     return articles

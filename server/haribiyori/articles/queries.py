@@ -10,7 +10,7 @@ from haribiyori.errors import NotFoundError
 from haribiyori.pagination import Page, fetch_page
 
 SELECT_ARTICLES = select(Article).options(
-    selectinload(Article.images).joinedload(ArticleImage.media, innerjoin=True)
+    selectinload(Article.image_details).joinedload(ArticleImage.media, innerjoin=True)
 )
 
 

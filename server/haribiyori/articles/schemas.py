@@ -34,7 +34,8 @@ class ArticleImageRead(Schema):
 
 class ArticleRead(ArticleSummary):
     body_markdown: str
-    images: list[ArticleImageRead]
+    images: list[str] = Field(description="The URL of each image.")
+    image_details: list[ArticleImageRead]
 
 
 class ArticleReference(Schema):

@@ -39,6 +39,7 @@ class CouponFields(Schema):
 
 class CouponRead(CouponFields):
     clinic: ClinicSummary
+    used_at: datetime | None = Field(description="Null, because patients list only unused coupons.")
 
 
 class ClinicCouponRead(CouponFields):

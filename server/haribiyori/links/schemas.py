@@ -29,6 +29,7 @@ class LinkFields(Schema):
 
 
 class LinkRead(LinkFields):
+    user_id: UUID
     clinic: ClinicSummary
     linked_at: datetime
     last_report_at: datetime | None

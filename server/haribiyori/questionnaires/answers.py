@@ -3,11 +3,11 @@
 from datetime import date
 from enum import StrEnum, auto
 
-from pydantic import ConfigDict, Field
+from pydantic import Field
 
 from haribiyori.choices import Choices
 from haribiyori.questionnaires.models import VisitPurpose
-from haribiyori.schemas import Schema, Text
+from haribiyori.schemas import StrictSchema, Text
 
 
 class SafetyAnswer(StrEnum):
@@ -41,35 +41,37 @@ class BeautyConcern(StrEnum):
     SKIN_TROUBLE = auto()
 
 
-class CommonAnswers(Schema):
-    model_config = ConfigDict(extra="forbid")
+class CommonAnswers(StrictSchema):
+    """Only `complaint` is required. Null or empty means not answered, never "no"."""
 
     complaint: Text = Field(min_length=1, max_length=1000)
-    onset: Onset
+    onset: Onset | None = None
     onset_date: date | None = Field(
         default=None,
         ge=date(1900, 1, 1),
-        description="Set if and only if `onset` is `exact_date`.",
+        description="Required when `onset` is `exact_date`, and refused with any other `onset`.",
     )
     history: Text = Field(default="", max_length=1000)
     medications: Text = Field(default="", max_length=1000)
-    pregnancy: SafetyAnswer
-    pacemaker: SafetyAnswer
-    blood_thinners: SafetyAnswer
-    metal_allergy: SafetyAnswer
-    fainting: SafetyAnswer
+    pregnancy: SafetyAnswer | None = None
+    pacemaker: SafetyAnswer | None = None
+    blood_thinners: SafetyAnswer | None = None
+    metal_allergy: SafetyAnswer | None = None
+    fainting: SafetyAnswer | None = None
 
 
 class IllnessAnswers(CommonAnswers):
-    medical_care: MedicalCare = Field(description="Whether a doctor has seen this complaint.")
+    medical_care: MedicalCare | None = Field(
+        default=None, description="Whether a doctor has seen this complaint."
+    )
 
 
 class UpkeepBeautyAnswers(CommonAnswers):
-    beauty_concerns: Choices[BeautyConcern]
+    beauty_concerns: Choices[BeautyConcern] = Field(default=[])
 
 
 class SportsAnswers(CommonAnswers):
-    sport: Text = Field(min_length=1, max_length=100)
+    sport: Text = Field(default="", max_length=100)
     position: Text = Field(default="", max_length=100)
 
 

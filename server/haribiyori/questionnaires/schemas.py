@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field, ValidationInfo, ValidatorFunctionWrapHandler, field_validator
 
-from haribiyori.choices import Choices
+from haribiyori.choices import OpenChoices
 from haribiyori.questionnaires.answers import ANSWER_SCHEMAS, Answers
 from haribiyori.questionnaires.body_areas import BodyArea
 from haribiyori.questionnaires.models import VisitPurpose
@@ -14,7 +14,7 @@ class QuestionnaireWrite(Schema):
     purpose: VisitPurpose
     answers: Answers = Field(description="The variant that belongs to `purpose`.")
     pain: PainScore
-    body_areas: Choices[BodyArea]
+    body_areas: OpenChoices[BodyArea] = Field(default=[])
 
     @field_validator("answers", mode="wrap")
     @classmethod
@@ -31,4 +31,5 @@ class QuestionnaireWrite(Schema):
 class QuestionnaireRead(QuestionnaireWrite):
     id: UUID
     booking_id: UUID
+    user_id: UUID
     sent_at: datetime

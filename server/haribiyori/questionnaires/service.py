@@ -21,8 +21,10 @@ from haribiyori.questionnaires.schemas import QuestionnaireRead, QuestionnaireWr
 
 def validate_onset_date(answers: Answers, *, today: date) -> None:
     field_path = "answers.onsetDate"
-    if (answers.onset is Onset.EXACT_DATE) != (answers.onset_date is not None):
-        raise InvalidRequestError({field_path: "Must be set if and only if onset is exact_date"})
+    if answers.onset is Onset.EXACT_DATE and answers.onset_date is None:
+        raise InvalidRequestError({field_path: "Required when onset is exact_date"})
+    if answers.onset_date and answers.onset not in (Onset.EXACT_DATE, None):
+        raise InvalidRequestError({field_path: f"Must be null when onset is {answers.onset}"})
     if answers.onset_date and answers.onset_date > today:
         raise InvalidRequestError({field_path: f"Must not be later than {today}"})
 

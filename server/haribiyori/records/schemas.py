@@ -53,6 +53,7 @@ class RecordFields(Schema):
 
 
 class RecordRead(RecordFields):
+    user_id: UUID
     clinic: ClinicSummary
     shared_at: datetime
     menu_id: UUID | None = Field(

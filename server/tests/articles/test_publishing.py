@@ -53,10 +53,14 @@ async def test_body_excludes_front_matter(article):
 async def test_images_are_public(client, article):
     content_types = {
         image["source"]: (await client.get(image["media"]["url"])).headers["Content-Type"]
-        for image in article["images"]
+        for image in article["imageDetails"]
     }
 
     assert content_types == {"cover.jpg": "image/jpeg", "%E5%A7%BF%E5%8B%A2.png": "image/png"}
+
+
+async def test_images_lists_url_of_each_image(article):
+    assert article["images"] == [image["media"]["url"] for image in article["imageDetails"]]
 
 
 async def test_cover_is_optional(publish_article):

@@ -93,6 +93,12 @@ async def test_report_needs_active_link(other_patient, clinic):
     assert read_error(await send_report(other_patient, clinic)) == (404, "not_found")
 
 
+async def test_symptom_in_free_text_is_stored(patient, clinic):
+    await send_report(patient, clinic, symptoms=["めまい"])
+
+    assert read_items(await clinic.get("/progress-reports"))[0]["symptoms"] == ["めまい"]
+
+
 async def test_symptoms_are_deduplicated(patient, clinic):
     response = await send_report(patient, clinic, symptoms=["fatigue", "headache", "fatigue"])
 

@@ -2,7 +2,6 @@ import pytest
 
 from tests.support.clients import build_tokyo_time, read_invalid_fields, read_json
 from tests.support.questionnaires import (
-    COMMON_ANSWERS,
     PURPOSE_ANSWERS,
     build_questionnaire,
     send_questionnaire,
@@ -42,12 +41,27 @@ async def test_answer_of_other_purpose_is_named(send_body, purpose, name, value)
     assert read_invalid_fields(response) == [f"answers.{name}"]
 
 
-@pytest.mark.parametrize("name", [*COMMON_ANSWERS, "sport"])
-async def test_required_answer_has_no_default(send_body, name):
+async def test_complaint_is_required(send_body):
+    response = await send_body(build_questionnaire() | {"answers": {}})
+
+    assert read_invalid_fields(response) == ["answers.complaint"]
+
+
+@pytest.mark.parametrize("purpose", PURPOSE_ANSWERS)
+async def test_complaint_and_pain_are_enough(send_body, purpose):
+    response = await send_body({"purpose": purpose, "answers": {"complaint": "肩こり"}, "pain": 3})
+
+    assert response.status_code == 200
+
+
+@pytest.mark.parametrize(
+    "name", ["pregnancy", "pacemaker", "bloodThinners", "metalAllergy", "fainting"]
+)
+async def test_omitted_safety_answer_stays_unanswered(send_body, name):
     body = build_questionnaire()
     del body["answers"][name]
 
-    assert read_invalid_fields(await send_body(body)) == [f"answers.{name}"]
+    assert read_json(await send_body(body))["answers"][name] is None
 
 
 @pytest.mark.parametrize(
@@ -74,7 +88,7 @@ async def test_invalid_answer_is_named(send_body, name, value):
         ({"answers": None}, "answers"),
         ({"pain": 11}, "pain"),
         ({"pain": 2.5}, "pain"),
-        ({"bodyAreas": ["tail"]}, "bodyAreas.0"),
+        ({"bodyAreas": ["a\x00b"]}, "bodyAreas.0"),
     ],
 )
 async def test_invalid_field_is_named(send_body, overrides, field_path):
@@ -95,6 +109,12 @@ async def test_exact_onset_requires_date(send_body):
     assert read_invalid_fields(response) == ["answers.onsetDate"]
 
 
+async def test_onset_date_needs_no_onset(send_body):
+    response = await send_body(build_questionnaire(onset=None, onsetDate="2020-01-01"))
+
+    assert read_json(response)["answers"]["onsetDate"] == "2020-01-01"
+
+
 async def test_onset_today_is_accepted(send_body):
     response = await send_body(build_dated_questionnaire(day_offset=0))
 
@@ -111,3 +131,9 @@ async def test_body_areas_are_deduplicated_and_ordered(send_body):
     body = build_questionnaire() | {"bodyAreas": ["foot_left", "head", "foot_left"]}
 
     assert read_json(await send_body(body))["bodyAreas"] == ["head", "foot_left"]
+
+
+async def test_body_area_in_free_text_follows_those_of_diagram(send_body):
+    body = build_questionnaire() | {"bodyAreas": ["あご", "head"]}
+
+    assert read_json(await send_body(body))["bodyAreas"] == ["head", "あご"]

@@ -9,6 +9,7 @@ import {Notice} from '../../components/Notice';
 import {Pill} from '../../components/Pill';
 import {TextButton} from '../../components/TextButton';
 import {useProgressReports} from '../../hooks/progressReports';
+import {getChoiceLabel} from '../../utils/choiceLabels';
 import {formatDate} from '../../utils/format';
 import {SERIES_COLORS} from '../records/chart/SeriesMarker';
 import {PainScore} from '../records/PainScore';
@@ -17,6 +18,7 @@ const PAGE_SIZE = 10;
 
 function ReportRow({report}: {report: ProgressReportRead}) {
   const {t} = useTranslation();
+  const symptomLabels = t('progress.symptoms', {returnObjects: true});
   return (
     <Column gap={6} style={styles.row}>
       <Row justify="space-between">
@@ -29,7 +31,7 @@ function ReportRow({report}: {report: ProgressReportRead}) {
             <Pill
               key={symptom}
               tone="neutral"
-              label={t(`progress.symptoms.${symptom}`)}
+              label={getChoiceLabel(symptomLabels, symptom)}
             />
           ))}
         </Row>

@@ -25,7 +25,7 @@ function isSentDraft(
     report.pain === values.pain &&
     report.comment === values.comment.trim() &&
     report.symptoms.length === values.symptoms.length &&
-    report.symptoms.every(symptom => values.symptoms.includes(symptom))
+    values.symptoms.every(symptom => report.symptoms.includes(symptom))
   );
 }
 

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {BodyArea} from '../../api/generated';
 import {BODY_SIDES, type BodySide} from '../../assets/bodyPaths';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -9,19 +8,20 @@ import {HorizontalScroll} from '../../components/HorizontalScroll';
 import {Column, Row} from '../../components/Layout';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {CARD_GAP} from '../../theme/tokens';
+import {formatBodyArea} from './answerLabels';
 import {toggleChoice} from './answers';
 import {BodyAreaSheet} from './BodyAreaSheet';
 import {BodyDiagram} from './BodyDiagram';
 
 const DIAGRAM_HEIGHT = 384;
 
-type Props = {value: BodyArea[] | undefined; onChange(value: BodyArea[]): void};
+type Props = {value: string[] | undefined; onChange(value: string[]): void};
 
 export function BodyAreaField({value = [], onChange}: Props) {
   const {t} = useTranslation();
   const [side, setSide] = useState<BodySide>('front');
   const [isListOpen, setIsListOpen] = useState(false);
-  const toggleArea = (area: BodyArea) => onChange(toggleChoice(value, area));
+  const toggleArea = (area: string) => onChange(toggleChoice(value, area));
 
   return (
     <Column gap={CARD_GAP}>
@@ -57,7 +57,7 @@ export function BodyAreaField({value = [], onChange}: Props) {
           <Chip
             key={area}
             selected
-            label={t(`questionnaire.areas.${area}`)}
+            label={formatBodyArea(area)}
             onPress={() => toggleArea(area)}
           />
         ))}

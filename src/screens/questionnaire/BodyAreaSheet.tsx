@@ -57,7 +57,7 @@ const AREA_GROUPS = [
 ] as const;
 
 type Props = Pick<SheetProps, 'visible' | 'onClose'> & {
-  selectedAreas: BodyArea[];
+  selectedAreas: string[];
   onToggle(area: BodyArea): void;
 };
 

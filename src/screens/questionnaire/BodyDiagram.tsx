@@ -30,7 +30,7 @@ const TOUCH_TARGETS = {
 type Props = {
   side: BodySide;
   height: number;
-  selectedAreas: BodyArea[];
+  selectedAreas: string[];
   /** Omit it for a read-only diagram. */
   onToggle?(area: BodyArea): void;
 };

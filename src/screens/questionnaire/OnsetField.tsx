@@ -8,7 +8,7 @@ import {formatOnset} from './answerLabels';
 type Props = {
   label: string;
   choices: Onset[];
-  value: Onset | undefined;
+  value: Onset | null | undefined;
   onChange(value: Onset): void;
   date: LocalDate | null | undefined;
   maximumDate: LocalDate;

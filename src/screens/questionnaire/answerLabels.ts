@@ -3,6 +3,7 @@ import type {Option} from '../../components/OptionSheet';
 import {getPainLevel, MAX_PAIN} from '../../components/PainSlider';
 import {i18n} from '../../i18n';
 import type {en} from '../../i18n/messages/questionnaire';
+import {getChoiceLabel} from '../../utils/choiceLabels';
 import type {LocalDate} from '../../utils/dates';
 import {formatDate, joinDetails} from '../../utils/format';
 import type {AnswerValues, Question} from './questions';
@@ -25,6 +26,13 @@ export function formatOnset(onset: Onset, date?: LocalDate | null): string {
     : formatChoice(onset);
 }
 
+export function formatBodyArea(area: string): string {
+  return getChoiceLabel(
+    i18n.t('questionnaire.areas', {returnObjects: true}),
+    area,
+  );
+}
+
 function formatPain(score: number): string {
   return joinDetails(
     `${score}/${MAX_PAIN}`,
@@ -32,11 +40,11 @@ function formatPain(score: number): string {
   );
 }
 
-/** Returns undefined or an empty string for an unanswered question. */
+/** Returns undefined, null or an empty string for an unanswered question. */
 export function formatAnswer(
   {kind, name}: Question,
   values: AnswerValues,
-): string | undefined {
+): string | null | undefined {
   switch (kind) {
     case 'text':
       return values[name];
@@ -46,14 +54,12 @@ export function formatAnswer(
     case 'multipleChoice':
       return joinDetails(...(values[name] ?? []).map(formatChoice));
     case 'onset':
-      return values.onset && formatOnset(values.onset, values.onsetDate);
+      return values.onsetDate
+        ? formatDate(values.onsetDate)
+        : values.onset && formatChoice(values.onset);
     case 'pain':
       return values.pain === undefined ? undefined : formatPain(values.pain);
     case 'bodyAreas':
-      return joinDetails(
-        ...(values.bodyAreas ?? []).map(area =>
-          i18n.t(`questionnaire.areas.${area}`),
-        ),
-      );
+      return joinDetails(...(values.bodyAreas ?? []).map(formatBodyArea));
   }
 }

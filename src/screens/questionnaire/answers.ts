@@ -15,7 +15,9 @@ export function isAnswered({name}: Question, values: AnswerValues): boolean {
   if (typeof value === 'string') {
     return value.trim() !== '';
   }
-  return Array.isArray(value) ? value.length > 0 : value !== undefined;
+  return Array.isArray(value)
+    ? value.length > 0
+    : value !== undefined && value !== null;
 }
 
 function validateAnswer(

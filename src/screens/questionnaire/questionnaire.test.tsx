@@ -309,6 +309,32 @@ describe('sending', () => {
   });
 });
 
+describe('a questionnaire from another client', () => {
+  async function openSentQuestionnaire(overrides) {
+    await renderApp();
+    const params = serveBooking({questionnaireSentAt: QUESTIONNAIRE.sentAt});
+    fakeServer.setResponse('GET /bookings/booking-1/questionnaire', {
+      ...QUESTIONNAIRE,
+      ...overrides,
+    });
+    await openScreen('Questionnaire', params);
+  }
+
+  it('shows a body area in free text as it was written', async () => {
+    await openSentQuestionnaire({bodyAreas: ['Left jaw']});
+
+    expect(await screen.findByText('Left jaw')).toBeOnTheScreen();
+  });
+
+  it('shows an onset date that came without an onset', async () => {
+    await openSentQuestionnaire({
+      answers: {...QUESTIONNAIRE.answers, onset: null, onsetDate: '2026-12-20'},
+    });
+
+    expect(await screen.findByText(/Dec 20/)).toBeOnTheScreen();
+  });
+});
+
 describe('previous answers', () => {
   beforeEach(async () => {
     fakeServer.setList('GET /questionnaires', [QUESTIONNAIRE]);

@@ -11,8 +11,8 @@ export function ArticleBody({article}: {article: ArticleRead}) {
   const styles = useStyles(createStyles);
   // The library remounts the whole text when `rules` changes.
   const rules = useMemo(
-    () => createRenderRules(article.images),
-    [article.images],
+    () => createRenderRules(article.imageDetails),
+    [article.imageDetails],
   );
   return (
     <Markdown

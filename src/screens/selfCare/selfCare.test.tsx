@@ -27,7 +27,7 @@ function buildArticle(overrides = {}) {
     cover: null,
     publishedAt: '2027-01-04T03:00:00Z',
     bodyMarkdown: '1. Sit tall.',
-    images: [],
+    imageDetails: [],
     ...overrides,
   };
 }
@@ -116,7 +116,7 @@ it('shows only the images uploaded with the article', async () => {
   await openArticle({
     bodyMarkdown:
       '![Uploaded](pose.jpg)\n\n![Remote](https://example.com/pose.jpg)',
-    images: [IMAGE],
+    imageDetails: [IMAGE],
   });
 
   expect(await screen.findByRole('img')).toHaveAccessibleName('Uploaded');

@@ -20,10 +20,8 @@ export function ConfirmSheet({
   children,
   ...sheetProps
 }: Props) {
-  return (
-    <Sheet {...sheetProps}>
-      <AppText color="textMuted">{message}</AppText>
-      {children}
+  const buttons = (
+    <>
       <Button
         variant="destructive"
         label={confirmLabel}
@@ -36,6 +34,12 @@ export function ConfirmSheet({
         disabled={isPending}
         onPress={sheetProps.onClose}
       />
+    </>
+  );
+  return (
+    <Sheet {...sheetProps} footer={buttons}>
+      <AppText color="textMuted">{message}</AppText>
+      {children}
     </Sheet>
   );
 }

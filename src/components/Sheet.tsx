@@ -1,6 +1,11 @@
 import {useEffect, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+  usePanGesture,
+} from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useReducedMotion,
@@ -13,16 +18,20 @@ import {useStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 
 const SLIDE_DISTANCE = 120;
+const CLOSING_DRAG_DISTANCE = 80;
+const TIMING = {duration: MOTION_DURATION_MS};
 
 export type SheetProps = {
   visible: boolean;
   title: string;
   onClose(): void;
+  /** The buttons, which stay visible under content that scrolls. */
+  footer?: ReactNode;
   children?: ReactNode;
 };
 
 /** A modal covers toasts, so close the sheet before one is shown. */
-export function Sheet({visible, title, onClose, children}: SheetProps) {
+export function Sheet({visible, title, onClose, footer, children}: SheetProps) {
   const {t} = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
@@ -32,10 +41,20 @@ export function Sheet({visible, title, onClose, children}: SheetProps) {
     transform: [{translateY: offset.value}],
   }));
 
+  const drag = usePanGesture({
+    testID: 'sheet-drag',
+    runOnJS: true,
+    onUpdate: ({translationY}) => offset.set(Math.max(0, translationY)),
+    onDeactivate: ({translationY}) => {
+      offset.set(withTiming(0, TIMING));
+      if (translationY > CLOSING_DRAG_DISTANCE) {
+        onClose();
+      }
+    },
+  });
+
   useEffect(() => {
-    offset.value = withTiming(visible ? 0 : SLIDE_DISTANCE, {
-      duration: MOTION_DURATION_MS,
-    });
+    offset.set(withTiming(visible ? 0 : SLIDE_DISTANCE, TIMING));
   }, [visible, offset]);
 
   return (
@@ -46,7 +65,10 @@ export function Sheet({visible, title, onClose, children}: SheetProps) {
       visible={visible}
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={onClose}>
-      <View style={styles.scrim} onAccessibilityEscape={onClose}>
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView
+        style={styles.scrim}
+        onAccessibilityEscape={onClose}>
         <Pressable
           role="button"
           aria-label={t('common.close')}
@@ -55,17 +77,22 @@ export function Sheet({visible, title, onClose, children}: SheetProps) {
         />
         <Animated.View
           style={[styles.sheet, {paddingBottom: insets.bottom}, slideStyle]}>
-          <View style={styles.handle} />
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.header}>
+              <View style={styles.handle} />
+              <AppText role="heading" variant="title">
+                {title}
+              </AppText>
+            </View>
+          </GestureDetector>
           <ScrollView
             alwaysBounceVertical={false}
             contentContainerStyle={styles.content}>
-            <AppText role="heading" variant="title">
-              {title}
-            </AppText>
             {children}
           </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>
-      </View>
+      </GestureHandlerRootView>
     </Modal>
   );
 }
@@ -80,6 +107,7 @@ const createStyles = ({colors}: Theme) =>
       borderTopRightRadius: radius.sheet,
       backgroundColor: colors.card,
     },
+    header: {gap: 8, paddingHorizontal: 20, paddingBottom: 12},
     handle: {
       alignSelf: 'center',
       width: 40,
@@ -88,5 +116,5 @@ const createStyles = ({colors}: Theme) =>
       borderRadius: radius.pill,
       backgroundColor: colors.border,
     },
-    content: {gap: 12, paddingHorizontal: 20, paddingTop: 8, paddingBottom: 16},
+    content: {gap: 12, paddingHorizontal: 20, paddingBottom: 16},
   });

@@ -3,6 +3,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {ClinicCard} from '../api/generated';
+import {useNow} from '../hooks/useNow';
 import {radius, type Theme} from '../theme/tokens';
 import {useStyles} from '../theme/useTheme';
 import {getToday, getWallClock} from '../utils/dates';
@@ -29,6 +30,31 @@ function formatNextSlot(start: string, timeZone: string): string {
     getToday(timeZone),
   );
   return `${day} ${formatZonedTime(start, timeZone)}`;
+}
+
+function NextOpenTime({clinic}: {clinic: ClinicCard}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const {nextSlotStart, timeZone} = clinic;
+  if (!nextSlotStart) {
+    return <IconLabel icon={Clock}>{t('search.noOpenTimes')}</IconLabel>;
+  }
+  // A card that was stored for offline use can outlive its time.
+  if (Date.parse(nextSlotStart) < now) {
+    return (
+      <IconLabel icon={Clock} color="linkText">
+        {t('common.checkOpenTimes')}
+      </IconLabel>
+    );
+  }
+  return (
+    <IconLabel icon={Clock} color="linkText">
+      {t('search.next')}{' '}
+      <AppText bold variant="secondary" color="linkText">
+        {formatNextSlot(nextSlotStart, timeZone)}
+      </AppText>
+    </IconLabel>
+  );
 }
 
 export function ClinicListCard({
@@ -60,16 +86,7 @@ export function ClinicListCard({
       </Row>
       <Row style={[styles.availability, !nextSlotStart && styles.unavailable]}>
         <Column fill>
-          {nextSlotStart ? (
-            <IconLabel icon={Clock} color="linkText">
-              {t('search.next')}{' '}
-              <AppText bold variant="secondary" color="linkText">
-                {formatNextSlot(nextSlotStart, clinic.timeZone)}
-              </AppText>
-            </IconLabel>
-          ) : (
-            <IconLabel icon={Clock}>{t('search.noOpenTimes')}</IconLabel>
-          )}
+          <NextOpenTime clinic={clinic} />
         </Column>
         {minPriceYen !== null && (
           <AppText variant="secondary">

@@ -25,8 +25,17 @@ const ICONS = {
   error: {icon: CircleAlert, color: 'toastError'},
 } as const;
 
+/** The library fixes its own offset when a toast appears, and avoids the keyboard on iOS only. */
+function useBottomOffset(): number {
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
+  const bottomBarHeight = useBottomBarHeight();
+  return Math.max(insets.bottom, keyboardHeight) + bottomBarHeight + CARD_GAP;
+}
+
 function ToastCard({type, title, message, action}: ToastContent) {
   const styles = useStyles(createStyles);
+  const marginBottom = useBottomOffset();
 
   function runAction() {
     Toast.hide();
@@ -34,7 +43,7 @@ function ToastCard({type, title, message, action}: ToastContent) {
   }
 
   return (
-    <Row role="alert" gap={12} style={styles.card}>
+    <Row role="alert" gap={12} style={[styles.card, {marginBottom}]}>
       <Icon {...ICONS[type]} size={22} />
       <Column fill style={styles.text}>
         <AppText bold color="onToast">
@@ -63,19 +72,13 @@ const RENDERERS: ToastConfig = {
 };
 
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  // The library's own keyboard avoidance works on iOS only.
-  const keyboardHeight = useKeyboardState(keyboard => keyboard.height);
-  const bottomBarHeight = useBottomBarHeight();
-  const bottomOffset =
-    Math.max(insets.bottom, keyboardHeight) + bottomBarHeight + CARD_GAP;
   return (
     <Toast
       type="message"
       config={RENDERERS}
       position="bottom"
       avoidKeyboard={false}
-      bottomOffset={bottomOffset}
+      bottomOffset={0}
     />
   );
 }

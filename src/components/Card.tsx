@@ -14,7 +14,11 @@ export function Card({
   ...viewProps
 }: Props) {
   const styles = useStyles(createStyles);
-  const cardStyle = [styles.card, {padding, gap}, style];
+  const cardStyle = [
+    styles.card,
+    {paddingHorizontal: padding, paddingVertical: padding, gap},
+    style,
+  ];
   return onPress ? (
     <Touchable {...viewProps} onPress={onPress} style={cardStyle} />
   ) : (

@@ -6,13 +6,15 @@ import type {ColorName} from '../theme/tokens';
 import {AppText} from './AppText';
 import {Icon} from './Icon';
 import {IconTile} from './IconTile';
-import {Column} from './Layout';
+import {Column, Row} from './Layout';
 import {Touchable} from './Touchable';
 
 type Props = AccessibilityProps & {
   title: string;
   titleColor?: ColorName;
   subtitle?: string | null;
+  /** The current setting, which moves under the title when both do not fit. */
+  value?: string;
   icon?: LucideIcon;
   /** Shown in place of the icon tile. */
   leading?: ReactNode;
@@ -27,6 +29,7 @@ export function ListRow({
   title,
   titleColor,
   subtitle,
+  value,
   icon,
   leading,
   trailing,
@@ -43,9 +46,16 @@ export function ListRow({
         leading
       )}
       <Column fill>
-        <AppText bold color={disabled ? 'textMuted' : titleColor}>
-          {title}
-        </AppText>
+        <Row wrap gap={0} justify="space-between">
+          <AppText bold color={disabled ? 'textMuted' : titleColor}>
+            {title}
+          </AppText>
+          {value ? (
+            <AppText variant="secondary" color="textMuted">
+              {value}
+            </AppText>
+          ) : null}
+        </Row>
         {subtitle ? (
           <AppText variant="secondary" color="textMuted">
             {subtitle}

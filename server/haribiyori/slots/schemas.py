@@ -1,5 +1,6 @@
 from collections import Counter
 from datetime import date, datetime
+from typing import Literal
 from uuid import UUID
 
 from pydantic import Field, field_validator
@@ -52,8 +53,11 @@ class OpenSlotParameters(Schema):
 
 class OpenSlot(Schema):
     id: UUID
+    clinic_id: UUID
     staff_id: UUID | None
     start: datetime
+    minutes: int = Field(description="The length of this slot. A longer menu takes the next ones.")
+    state: Literal["open"]
 
 
 class OpenSlotPage(Schema):

@@ -4,7 +4,7 @@ from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Select, Subquery, and_, bindparam, func, null, select, true
+from sqlalchemy import Integer, Select, Subquery, and_, bindparam, func, literal, null, select, true
 from sqlalchemy.dialects.postgresql import distinct_on
 from sqlalchemy.ext.asyncio import AsyncConnection
 
@@ -17,7 +17,7 @@ from haribiyori.slots.availability import (
     HAS_FEMALE_PRACTITIONER,
     match_bookable_start,
 )
-from haribiyori.slots.models import Slot
+from haribiyori.slots.models import Slot, SlotState
 from haribiyori.slots.schemas import OpenSlotParameters
 from haribiyori.sql_json import format_timestamp, serialize_row
 
@@ -39,7 +39,13 @@ def select_open_slots(filters: Filters) -> Subquery:
         released_slot_ids=SELECT_RELEASED_SLOT_IDS if filters.has_excluded_booking else None,
     )
     statement = select(
-        Slot.id, Slot.staff_id.label("staffId"), format_timestamp(Slot.start).label("start")
+        Slot.id,
+        Slot.clinic_id.label("clinicId"),
+        Slot.staff_id.label("staffId"),
+        format_timestamp(Slot.start).label("start"),
+        (func.date_part("epoch", Slot.end - Slot.start).cast(Integer) // 60).label("minutes"),
+        # The slots of an excluded booking count as open.
+        literal(SlotState.OPEN.value).label("state"),
     ).where(is_bookable)
     if filters.has_staff:
         statement = statement.where(Slot.staff_id == bindparam("staff_id"))

@@ -33,6 +33,14 @@ async def test_start_keeps_fractional_seconds(client, clinic):
     assert open_slot["start"] == published_slot["start"]
 
 
+async def test_minutes_is_length_of_slot(client, clinic):
+    await clinic.put_slot("10:00", minutes=90)
+
+    [open_slot] = read_items(await client.get(f"/clinics/{clinic.id}/slots"))
+
+    assert open_slot["minutes"] == 90
+
+
 async def test_today_uses_clinic_time_zone(client, clinic, time_machine):
     now = build_tokyo_time("01:00")
     time_machine.move_to(now.timestamp())

@@ -97,10 +97,7 @@ it('erases the cache and the drafts at sign-out', async () => {
 });
 
 it('erases the files at sign-out', async () => {
-  await device.files.copyFile(
-    'file:///photo.jpg',
-    scope.files.getDraftPath('photo'),
-  );
+  device.files.paths.add(scope.files.getDraftPath('photo'));
 
   await scope.eraseData('signedOut');
 
@@ -141,4 +138,18 @@ it('ignores the keychain of an earlier installation', async () => {
   await AsyncStorage.clear();
 
   expect((await restoreScope()).credentials.getUser()).toBeNull();
+});
+
+it('ignores the late sign-in of another account', async () => {
+  await scope.signIn(buildCredentials({user: buildUser({id: 'user-2'})}));
+
+  expect(scope.credentials.getUser().id).toBe('user-1');
+});
+
+it('stores no value that is too large for Android to read', async () => {
+  scope.drafts.setValue('note', 'Earlier text');
+
+  scope.drafts.setValue('note', 'あ'.repeat(700_000));
+
+  expect((await restoreScope()).drafts.listNames()).toEqual([]);
 });

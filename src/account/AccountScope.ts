@@ -55,6 +55,11 @@ export class AccountScope {
 
   /** The clinics and articles that the guest opened become the account's. */
   async signIn(credentials: AuthResponse): Promise<void> {
+    const currentUser = this.credentials.getUser();
+    // A slow sign-in can finish after another account's, whose data this scope then holds.
+    if (currentUser && currentUser.id !== credentials.user.id) {
+      return;
+    }
     await this.cache.eraseStore();
     await this.openStores(credentials.user.id);
     saveAllQueries(this.queryClient, this.cache);

@@ -1,6 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {Observable} from '../utils/Observable';
 
+/** Android fails every read that includes a row above 2 MB, which would block each launch. */
+const MAX_ENTRY_BYTE_COUNT = 1_900_000;
+
+/** Returns an upper bound of the UTF-8 size: a non-ASCII UTF-16 unit takes at most 3 bytes. */
+function estimateByteCount(text: string): number {
+  const nonAsciiCount = text.replace(/[ -~]+/g, '').length;
+  return text.length + 2 * nonAsciiCount;
+}
+
+/** An oversized value stays in memory only, and its outdated predecessor is removed. */
+function writeEntry(key: string, json: string): Promise<void> {
+  return estimateByteCount(json) > MAX_ENTRY_BYTE_COUNT
+    ? AsyncStorage.removeItem(key)
+    : AsyncStorage.setItem(key, json);
+}
+
 /** JSON values of one account: read from memory, and written through to AsyncStorage. */
 export class PersistentStore extends Observable {
   private values = new Map<string, unknown>();
@@ -53,7 +69,7 @@ export class PersistentStore extends Observable {
   setValue(name: string, value: unknown): void {
     if (this.isOpen) {
       this.values.set(name, value);
-      AsyncStorage.setItem(this.keyPrefix + name, JSON.stringify(value)).catch(
+      writeEntry(this.keyPrefix + name, JSON.stringify(value)).catch(
         this.onWriteError,
       );
       this.notifyListeners();

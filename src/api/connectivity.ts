@@ -6,16 +6,25 @@ import {AppState} from 'react-native';
 const PROBE_TIMEOUT_MS = 8000;
 const PROBE_INTERVAL_MS = 3000;
 
+let isProbing = false;
+
 function getProbeUrl(apiUrl: string): string {
   return `${apiUrl}/health/ready`;
 }
 
+/** Runs one probe at a time, so that a slow failure cannot overwrite a later success. */
 export async function checkServerConnection(apiUrl: string): Promise<void> {
+  if (isProbing) {
+    return;
+  }
+  isProbing = true;
   try {
     await axios.get(getProbeUrl(apiUrl), {timeout: PROBE_TIMEOUT_MS});
     onlineManager.setOnline(true);
   } catch {
     onlineManager.setOnline(false);
+  } finally {
+    isProbing = false;
   }
 }
 

@@ -24,6 +24,10 @@ function getErrorBody(error: unknown): ErrorBody | undefined {
 }
 
 export function getErrorCode(error: unknown): ErrorCode | undefined {
+  // A download's error body is not read, so its code follows from the status.
+  if (error instanceof DownloadError && error.status === 429) {
+    return 'rate_limited';
+  }
   return getErrorBody(error)?.code;
 }
 

@@ -38,8 +38,6 @@ test('a reset code from the worker and SMTP sets a new password', async ({
   await phone.getButton('Set new password').click();
   await phone.getField('Birth year').fill(String(BIRTH_YEAR));
   await phone.getButton('Set new password').click();
-  await phone.getField('Password').fill('new-password');
-  await phone.getField('Password').press('Enter');
 
   await expect(phone.getControl('heading', 'Find a clinic')).toBeVisible();
 });

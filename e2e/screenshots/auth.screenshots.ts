@@ -13,6 +13,13 @@ test('welcome', async ({phone, t, captureScreen}) => {
   );
 });
 
+test('sign-in opened by a guest', async ({phone, t, captureScreen}) => {
+  await phone.getButton(t('auth.lookAround')).click();
+  await phone.openTab(t('common.tabs.Bookings'));
+  await phone.getButton(t('auth.signIn')).click();
+  await captureScreen('welcome-guest', phone.getButton(t('auth.notNow')));
+});
+
 async function submitSignIn(phone, t) {
   await phone.getField(t('auth.email')).fill('hana@example.com');
   await phone.getField(t('auth.password')).fill('example-password');

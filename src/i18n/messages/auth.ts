@@ -2,6 +2,7 @@ import type {Japanese} from '../Japanese';
 
 export const en = {
   tagline: 'Find an acupuncturist. Book at any hour.',
+  signInToContinue: 'Sign in or create an account to continue.',
   email: 'E-mail',
   password: 'Password',
   newPassword: 'New password',
@@ -10,6 +11,7 @@ export const en = {
   signIn: 'Sign in',
   createAccount: 'Create an account',
   lookAround: 'Look around first',
+  notNow: 'Not now',
   name: 'Name',
   nameHint: 'Clinics see this name on your bookings.',
   birthYear: 'Birth year',
@@ -77,6 +79,7 @@ export const en = {
 
 export const ja: Japanese<typeof en> = {
   tagline: 'あなたに合う鍼灸院を、24時間いつでも予約。',
+  signInToContinue: '続けるには、ログインが必要です。',
   email: 'メールアドレス',
   password: 'パスワード',
   newPassword: '新しいパスワード',
@@ -85,6 +88,7 @@ export const ja: Japanese<typeof en> = {
   signIn: 'ログイン',
   createAccount: '新規登録',
   lookAround: '登録せずに見てみる',
+  notNow: 'ログインせずに戻る',
   name: 'お名前',
   nameHint: 'ご予約の際に鍼灸院へお伝えします。',
   birthYear: '生まれた年（西暦）',

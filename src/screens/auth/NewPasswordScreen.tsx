@@ -1,5 +1,6 @@
-import {useState} from 'react';
+import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {getErrorCode} from '../../api/errors';
 import {
   BirthYearField,
@@ -10,13 +11,14 @@ import {Button} from '../../components/Button';
 import {PageIntro} from '../../components/PageIntro';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {TextButton} from '../../components/TextButton';
 import {
   useConfirmPasswordReset,
   useRequestPasswordReset,
+  useSignIn,
 } from '../../hooks/auth';
 import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../navigation/routes';
+import {buildNextFieldProps} from '../../utils/fieldFocus';
 import {showToast} from '../../utils/toasts';
 import {
   normalizeDigits,
@@ -24,6 +26,7 @@ import {
   validateCode,
   validateNewPassword,
 } from '../../utils/validation';
+import {ResendCodeButton} from './ResendCodeButton';
 
 export function NewPasswordScreen({
   navigation,
@@ -33,6 +36,8 @@ export function NewPasswordScreen({
   const {t} = useTranslation();
   const requestReset = useRequestPasswordReset();
   const confirmReset = useConfirmPasswordReset();
+  const signIn = useSignIn();
+  const passwordRef = useRef<TextInput>(null);
   // The server asks for it only after a correct code, so that it reveals nothing about the account.
   const [needsBirthYear, setNeedsBirthYear] = useState(false);
   const form = useForm({
@@ -45,6 +50,20 @@ export function NewPasswordScreen({
         : undefined,
     }),
   });
+
+  function signInWithPassword(password: string) {
+    signIn.submit(
+      {email, password},
+      {
+        // The code is used up, so this form cannot be submitted again.
+        onError() {
+          showToast({type: 'success', title: t('auth.reset.done')});
+          navigation.popTo('Welcome');
+          return true;
+        },
+      },
+    );
+  }
 
   function submitForm() {
     if (!form.validateForm()) {
@@ -61,10 +80,7 @@ export function NewPasswordScreen({
           : undefined,
       },
       {
-        onSuccess() {
-          showToast({type: 'success', title: t('auth.reset.done')});
-          navigation.popTo('Welcome');
-        },
+        onSuccess: () => signInWithPassword(password),
         onError(error) {
           if (getErrorCode(error) === 'birth_year_required') {
             setNeedsBirthYear(true);
@@ -75,13 +91,6 @@ export function NewPasswordScreen({
     );
   }
 
-  function resendCode() {
-    requestReset.submit(email, {
-      onSuccess: () =>
-        showToast({type: 'success', title: t('auth.reset.resent')}),
-    });
-  }
-
   return (
     <Screen
       title={t('auth.reset.title')}
@@ -89,7 +98,7 @@ export function NewPasswordScreen({
         <Button
           requiresConnection
           label={t('auth.reset.submit')}
-          isPending={confirmReset.isPending}
+          isPending={confirmReset.isPending || signIn.isPending}
           onPress={submitForm}
         />
       }>
@@ -98,7 +107,10 @@ export function NewPasswordScreen({
           title={t('auth.reset.codeHeading')}
           message={t('auth.reset.codeMessage', {email})}
         />
-        <CodeField {...form.getFieldProps('resetCode')} />
+        <CodeField
+          {...form.getFieldProps('resetCode')}
+          {...buildNextFieldProps(passwordRef)}
+        />
         <PasswordField
           isNew
           label={t('auth.newPassword')}
@@ -107,13 +119,13 @@ export function NewPasswordScreen({
           onSubmitEditing={submitForm}
         />
         {needsBirthYear && (
-          <BirthYearField {...form.getFieldProps('birthYear')} />
+          <BirthYearField
+            {...form.getFieldProps('birthYear')}
+            returnKeyType="done"
+            onSubmitEditing={submitForm}
+          />
         )}
-        <TextButton
-          label={t('auth.reset.resend')}
-          disabled={requestReset.isPending}
-          onPress={resendCode}
-        />
+        <ResendCodeButton write={requestReset} input={email} />
       </ScrollContent>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import Globe from 'lucide-react-native/icons/globe';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
@@ -7,12 +8,13 @@ import WelcomeIllustration from '../../assets/welcome.svg';
 import {AppText} from '../../components/AppText';
 import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
+import {IconButton} from '../../components/IconButton';
 import {Column, Row} from '../../components/Layout';
 import {ScrollContent} from '../../components/ScrollContent';
 import {TextButton} from '../../components/TextButton';
 import {getLanguage, LANGUAGE_NAMES, saveLanguage} from '../../i18n';
 import type {ScreenProps} from '../../navigation/routes';
-import {radius, type Theme} from '../../theme/tokens';
+import {radius, SCREEN_MARGIN, type Theme} from '../../theme/tokens';
 import {useStyles, useTheme} from '../../theme/useTheme';
 import {SignInForm} from './SignInForm';
 
@@ -26,9 +28,10 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
   const insets = useSafeAreaInsets();
   const {width, height} = useWindowDimensions();
   const otherLanguage = getLanguage() === 'ja' ? 'en' : 'ja';
+  const isOpenedByGuest = navigation.getState().routes[0]?.name === 'Home';
 
   function continueAsGuest() {
-    if (navigation.canGoBack()) {
+    if (isOpenedByGuest) {
       navigation.goBack();
     } else {
       navigation.replace('Home');
@@ -44,6 +47,15 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
           height={Math.max(MIN_ILLUSTRATION_HEIGHT, height - FORM_HEIGHT)}
           preserveAspectRatio="xMidYMid slice"
         />
+        {isOpenedByGuest && (
+          <IconButton
+            icon={ChevronLeft}
+            background="card"
+            label={t('common.back')}
+            onPress={continueAsGuest}
+            style={[styles.backButton, {top: insets.top + 4}]}
+          />
+        )}
         <Column gap={12} style={styles.panel}>
           <Column gap={2}>
             <Row>
@@ -52,7 +64,9 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
                 {t('common.appName')}
               </AppText>
             </Row>
-            <AppText color="textMuted">{t('auth.tagline')}</AppText>
+            <AppText color="textMuted">
+              {t(isOpenedByGuest ? 'auth.signInToContinue' : 'auth.tagline')}
+            </AppText>
           </Column>
           <SignInForm
             onForgotPassword={email =>
@@ -66,7 +80,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
           />
           <Row wrap justify="space-between">
             <TextButton
-              label={t('auth.lookAround')}
+              label={t(isOpenedByGuest ? 'auth.notNow' : 'auth.lookAround')}
               onPress={continueAsGuest}
             />
             <TextButton
@@ -86,6 +100,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     screen: {flex: 1, backgroundColor: colors.card},
+    backButton: {position: 'absolute', left: SCREEN_MARGIN},
     panel: {
       marginTop: -radius.sheet,
       paddingHorizontal: 24,

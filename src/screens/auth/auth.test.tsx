@@ -1,13 +1,23 @@
 import {screen} from '@testing-library/react-native';
-import {buildCredentials} from '../../testing/factories';
+import {
+  buildClinic,
+  buildCredentials,
+  buildUser,
+} from '../../testing/factories';
 import {fakeServer} from '../../testing/fakeServer';
 import {
   fillField,
+  openScreen,
   pressButton,
   pressControl,
   renderApp,
   restartApp,
 } from '../../testing/renderApp';
+
+beforeEach(() => {
+  fakeServer.setResponse('POST /auth/login', buildCredentials());
+  fakeServer.setResponse('GET /me', buildUser());
+});
 
 describe('sign-in', () => {
   async function submitSignIn() {
@@ -17,8 +27,6 @@ describe('sign-in', () => {
   }
 
   it('stays signed in after a restart', async () => {
-    fakeServer.setResponse('POST /auth/login', buildCredentials());
-    fakeServer.setResponse('GET /me', buildCredentials().user);
     const device = await renderApp({user: null});
     await submitSignIn();
     await screen.findByRole('tab', {name: 'Search'});
@@ -108,4 +116,52 @@ describe('sign-up', () => {
       );
     },
   );
+});
+
+describe('sign-in that interrupts a guest', () => {
+  beforeEach(async () => {
+    fakeServer.setResponse('GET /clinics/clinic-1', buildClinic());
+    await renderApp({user: null});
+    await pressButton('Look around first');
+    await openScreen('ClinicDetail', {clinicId: 'clinic-1'});
+    await pressButton('Ask a question');
+  });
+
+  it('says why it opened', () => {
+    expect(
+      screen.getByText('Sign in or create an account to continue.'),
+    ).toBeOnTheScreen();
+  });
+
+  it.each(['Back', 'Not now'])('returns to the clinic on "%s"', async name => {
+    await pressButton(name);
+
+    expect(await screen.findByText('Test Clinic')).toBeOnTheScreen();
+  });
+});
+
+describe('password reset', () => {
+  beforeEach(async () => {
+    fakeServer.setResponse('POST /auth/reset/confirm', '', 204);
+    await renderApp({user: null});
+    await openScreen('NewPassword', {email: 'patient@example.com'});
+    await fillField('6-digit code', '123456');
+    await fillField('New password', 'new-password');
+  });
+
+  it('signs in with the new password', async () => {
+    await pressButton('Set new password');
+
+    expect(await screen.findByRole('tab', {name: 'Search'})).toBeSelected();
+  });
+
+  it('confirms the new password when the sign-in after it fails', async () => {
+    fakeServer.setError('POST /auth/login', 500, 'internal_error');
+
+    await pressButton('Set new password');
+
+    expect(
+      await screen.findByText('Password changed. Sign in with the new one.'),
+    ).toBeOnTheScreen();
+  });
 });

@@ -1,4 +1,3 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import {useTranslation} from 'react-i18next';
 import {CodeField} from '../../components/AccountFields';
 import {Button} from '../../components/Button';
@@ -19,6 +18,7 @@ import {useIsOnline} from '../../hooks/useIsOnline';
 import type {ScreenProps} from '../../navigation/routes';
 import {showToast} from '../../utils/toasts';
 import {normalizeDigits, validateCode} from '../../utils/validation';
+import {ResendCodeButton} from '../auth/ResendCodeButton';
 
 export function VerifyEmailScreen({navigation}: ScreenProps<'VerifyEmail'>) {
   const {t} = useTranslation();
@@ -50,13 +50,6 @@ export function VerifyEmailScreen({navigation}: ScreenProps<'VerifyEmail'>) {
     }
   }
 
-  function requestNewCode() {
-    resendCode.submit(undefined, {
-      onSuccess: () =>
-        showToast({type: 'success', title: t('auth.reset.resent')}),
-    });
-  }
-
   function keepCurrentEmail() {
     cancelEmailChange.submit(undefined, {onSuccess: () => navigation.goBack()});
   }
@@ -84,15 +77,7 @@ export function VerifyEmailScreen({navigation}: ScreenProps<'VerifyEmail'>) {
           onSubmitEditing={submitForm}
         />
         <Column gap={4}>
-          <Button
-            compact
-            requiresConnection
-            variant="secondary"
-            icon={RotateCw}
-            label={t('auth.reset.resend')}
-            isPending={resendCode.isPending}
-            onPress={requestNewCode}
-          />
+          <ResendCodeButton write={resendCode} input={undefined} />
           {pendingEmail ? (
             <TextButton
               label={t('myPage.verify.keepEmail')}

@@ -15,6 +15,12 @@ export const transientQueryOptions = {
   gcTime: 5 * 60_000,
 };
 
+/** Options of a query that reads the phone's own state, and therefore also runs offline. */
+export const deviceQueryOptions = {
+  ...transientQueryOptions,
+  networkMode: 'always',
+} as const;
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({

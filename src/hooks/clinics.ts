@@ -2,6 +2,7 @@ import {
   keepPreviousData,
   useInfiniteQuery,
   useQuery,
+  type QueryClient,
 } from '@tanstack/react-query';
 import {transientQueryOptions} from '../account/queryCache';
 import {
@@ -14,11 +15,13 @@ import {cursorOptions, flattenPages} from '../api/pagination';
 import {useAccount} from '../context/AccountContext';
 import {useIsOnline} from './useIsOnline';
 
-export type SearchQuery = NonNullable<SearchClinicsData['query']>;
+type SearchQuery = NonNullable<SearchClinicsData['query']>;
 
-export const clinicKeys = {
+export const MAX_VISITED_CLINIC_COUNT = 50;
+
+const clinicKeys = {
   search: (query: SearchQuery) => ['clinics', 'search', query],
-  details: ['clinics', 'detail'],
+  visitedIds: ['clinics', 'visitedIds'],
   detail: (clinicId: string) => ['clinics', 'detail', clinicId],
 };
 
@@ -37,18 +40,39 @@ export function useClinicSearch(query: SearchQuery) {
   });
 }
 
+function listVisitedIds(queryClient: QueryClient): string[] {
+  return queryClient.getQueryData(clinicKeys.visitedIds) ?? [];
+}
+
+/** Puts `clinicId` first among the visited clinics, and evicts those beyond the limit. */
+function recordClinicVisit(queryClient: QueryClient, clinicId: string): void {
+  const otherIds = listVisitedIds(queryClient).filter(id => id !== clinicId);
+  const ids = [clinicId, ...otherIds];
+  for (const id of ids.slice(MAX_VISITED_CLINIC_COUNT)) {
+    queryClient.removeQueries({queryKey: clinicKeys.detail(id)});
+  }
+  queryClient.setQueryData(
+    clinicKeys.visitedIds,
+    ids.slice(0, MAX_VISITED_CLINIC_COUNT),
+  );
+}
+
 export function useClinic(clinicId: string) {
-  const {client} = useAccount();
+  const {client, queryClient} = useAccount();
   return useQuery({
     queryKey: clinicKeys.detail(clinicId),
-    queryFn: async () => (await getClinic({client, path: {id: clinicId}})).data,
+    async queryFn() {
+      const {data} = await getClinic({client, path: {id: clinicId}});
+      recordClinicVisit(queryClient, clinicId);
+      return data;
+    },
   });
 }
 
-/** Returns the clinics whose details are stored on the phone. */
+/** Returns the clinics whose details are stored on the phone, last visited first. */
 export function useVisitedClinics(): ClinicRead[] {
   const {queryClient} = useAccount();
-  return queryClient
-    .getQueriesData<ClinicRead>({queryKey: clinicKeys.details})
-    .flatMap(([, clinic]) => clinic ?? []);
+  return listVisitedIds(queryClient).flatMap(
+    id => queryClient.getQueryData<ClinicRead>(clinicKeys.detail(id)) ?? [],
+  );
 }

@@ -1,7 +1,12 @@
-import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 import type {BookingRead, LinkRead} from '../api/generated';
 import {canModifyBooking} from '../utils/bookings';
-import {addDays, DAY_MS, getWallClock, MINUTE_MS} from '../utils/dates';
+import {
+  addDays,
+  DAY_MS,
+  getTimestamp,
+  getWallClock,
+  MINUTE_MS,
+} from '../utils/dates';
 
 /** Android keeps at most 50 pending notifications of an app, and iOS 64. */
 export const MAX_PENDING_COUNT = 48;
@@ -30,7 +35,7 @@ function listBookingReminders(booking: BookingRead): Reminder[] {
   const {timeZone} = booking.clinic;
   const previousDate = addDays(getWallClock(booking.start, timeZone).date, -1);
   return [
-    fromZonedTime(`${previousDate}T${EVENING_TIME}`, timeZone).getTime(),
+    getTimestamp(previousDate, EVENING_TIME, timeZone),
     Date.parse(booking.start) - VISIT_LEAD_TIME_MS,
   ].map(timestamp => ({kind: 'booking', booking, timestamp}));
 }

@@ -1,16 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {useQuery} from '@tanstack/react-query';
 import {useCallback} from 'react';
+import {deviceQueryOptions} from '../account/queryCache';
 import {useDevice} from '../context/DeviceContext';
 import type {NotificationService} from '../device/DeviceServices';
 import {i18n} from '../i18n';
 import {showToast} from '../utils/toasts';
-import {deviceQueryOptions} from './deviceQueryOptions';
 
 // Android reports a permission that was never requested as denied.
 const WAS_REQUESTED_KEY = 'wasNotificationPermissionRequested';
 
-export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 async function readPermission(
   service: NotificationService,

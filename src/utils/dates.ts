@@ -43,6 +43,18 @@ export function getWallClock(
   return {date: isoString.slice(0, 10), time: isoString.slice(11, 16)};
 }
 
+/** The inverse of `getWallClock`: returns the timestamp of `date` at `time` in `timeZone`. */
+export function getTimestamp(
+  date: LocalDate,
+  time: string,
+  timeZone: string,
+): number {
+  const utcTimestamp = Date.parse(`${date}T${time}:00Z`);
+  // The second lookup corrects the offset when the zone's clock changes between the two instants.
+  const estimate = utcTimestamp - getZoneOffsetMs(utcTimestamp, timeZone);
+  return utcTimestamp - getZoneOffsetMs(estimate, timeZone);
+}
+
 export function getToday(timeZone?: string): LocalDate {
   return getWallClock(Date.now(), timeZone).date;
 }

@@ -3,6 +3,7 @@ import type {Japanese} from '../Japanese';
 export const en = {
   placeholder: 'Clinic, area or symptom',
   clearText: 'Clear search text',
+  searching: 'Searching',
   nearMe: 'Near me',
   sameDay: 'Same-day',
   date: 'Date',
@@ -26,6 +27,7 @@ export const en = {
 export const ja: Japanese<typeof en> = {
   placeholder: '院名・エリア・お悩み',
   clearText: '検索ワードを消去',
+  searching: '検索中',
   nearMe: '現在地',
   sameDay: '当日予約OK',
   date: '日付',

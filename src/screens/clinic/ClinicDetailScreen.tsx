@@ -1,9 +1,8 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet} from 'react-native';
+import type {MenuRead} from '../../api/generated';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
@@ -19,16 +18,20 @@ import {useRequireSignIn} from '../../navigation/useRequireSignIn';
 import {CARD_GAP, radius, SCREEN_MARGIN, type Theme} from '../../theme/tokens';
 import {useStyles} from '../../theme/useTheme';
 import {formatMenuDetails} from '../../utils/format';
-import {openMap} from '../../utils/maps';
 import {ClinicCoupons} from './ClinicCoupons';
 import {ClinicHeader} from './ClinicHeader';
 import {ClinicOverview} from './ClinicOverview';
+import {MapRow} from './MapRow';
 import {OpeningHoursRow} from './OpeningHoursRow';
 import {PhotoPager} from './PhotoPager';
 import {StaffList} from './StaffList';
 
 /** The scroll offset at which the photos have passed under the header. */
 const HEADER_COLLAPSE_OFFSET = 130;
+
+function findShortestMenu(menus: MenuRead[]): MenuRead | undefined {
+  return [...menus].sort((first, second) => first.minutes - second.minutes)[0];
+}
 
 export function ClinicDetailScreen({
   navigation,
@@ -53,8 +56,16 @@ export function ClinicDetailScreen({
   }
 
   const hasMenus = clinic.menus.length > 0;
+  // Search found a time on `date` for the shortest menu, and a longer one may not fit.
+  const menuId = date ? findShortestMenu(clinic.menus)?.id : undefined;
   const openSlotPicker = (choice?: {menuId?: string; couponId?: string}) =>
-    navigation.navigate('SlotPicker', {clinicId, female, date, ...choice});
+    navigation.navigate('SlotPicker', {
+      clinicId,
+      female,
+      date,
+      menuId,
+      ...choice,
+    });
   const openChat = () =>
     requireSignIn(() => navigation.navigate('ChatThread', {clinicId}));
 
@@ -91,13 +102,7 @@ export function ClinicDetailScreen({
         <Column gap={CARD_GAP} style={styles.body}>
           <ClinicOverview clinic={clinic} distanceMeters={distanceMeters} />
           <ListCard>
-            <ListRow
-              icon={MapPin}
-              title={t('clinic.openInMap')}
-              subtitle={clinic.address}
-              actionIcon={ExternalLink}
-              onPress={() => openMap(clinic)}
-            />
+            <MapRow clinic={clinic} />
             {clinic.openingHours && (
               <OpeningHoursRow
                 hours={clinic.openingHours}

@@ -3,13 +3,7 @@ import type {Specialty} from '../../api/generated';
 import {Chip} from '../../components/Chip';
 import {HorizontalScroll} from '../../components/HorizontalScroll';
 import {SelectChip} from '../../components/SelectChip';
-import {useNow} from '../../hooks/useNow';
-import {
-  getWallClock,
-  JAPAN_TIME_ZONE,
-  listBookableDates,
-  type LocalDate,
-} from '../../utils/dates';
+import {listBookableDates, type LocalDate} from '../../utils/dates';
 import {formatRelativeDate} from '../../utils/format';
 
 export type SearchFilters = {
@@ -22,11 +16,14 @@ export type SearchFilters = {
 
 const SPECIALTIES: Specialty[] = ['treatment', 'beauty', 'sports'];
 
-type Props = {filters: SearchFilters; onChange(filters: SearchFilters): void};
+type Props = {
+  filters: SearchFilters;
+  today: LocalDate;
+  onChange(filters: SearchFilters): void;
+};
 
-export function FilterChips({filters, onChange}: Props) {
+export function FilterChips({filters, today, onChange}: Props) {
   const {t} = useTranslation();
-  const today = getWallClock(useNow(), JAPAN_TIME_ZONE).date;
   const updateFilters = (changes: SearchFilters) =>
     onChange({...filters, ...changes});
 

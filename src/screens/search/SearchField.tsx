@@ -1,7 +1,7 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, TextInput} from 'react-native';
+import {ActivityIndicator, StyleSheet, TextInput} from 'react-native';
 import {Icon} from '../../components/Icon';
 import {IconButton} from '../../components/IconButton';
 import {Row} from '../../components/Layout';
@@ -10,19 +10,26 @@ import {useStyles, useTheme} from '../../theme/useTheme';
 
 const MAX_QUERY_LENGTH = 100;
 
-export function SearchField({
-  value,
-  onChange,
-}: {
+type Props = {
   value: string;
+  isSearching: boolean;
   onChange(value: string): void;
-}) {
+};
+
+export function SearchField({value, isSearching, onChange}: Props) {
   const {t} = useTranslation();
   const {colors} = useTheme();
   const styles = useStyles(createStyles);
   return (
     <Row gap={12} style={styles.field}>
-      <Icon icon={Search} color="textMuted" />
+      {isSearching ? (
+        <ActivityIndicator
+          aria-label={t('search.searching')}
+          color={colors.textMuted}
+        />
+      ) : (
+        <Icon icon={Search} color="textMuted" />
+      )}
       <TextInput
         role="searchbox"
         aria-label={t('search.placeholder')}

@@ -1,17 +1,50 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
+import {MAX_VISITED_CLINIC_COUNT} from '../../hooks/clinics';
 import {
   buildClinic,
   buildClinicCard,
+  buildCredentials,
+  buildMenu,
+  buildSlot,
   buildSlotPage,
+  buildUser,
 } from '../../testing/factories';
 import {fakeServer} from '../../testing/fakeServer';
+import {returnFromBackground} from '../../testing/reminders';
 import {
   disconnectNetwork,
+  fillField,
+  openScreen,
   pressButton,
   pressControl,
   renderApp,
   restartApp,
 } from '../../testing/renderApp';
+import {DAY_MS} from '../../utils/dates';
+
+function getLastSearchQuery() {
+  return fakeServer.listRequests('GET /clinics').at(-1).query;
+}
+
+async function enableNearMe({location}) {
+  location.requestPosition.mockResolvedValue({
+    status: 'granted',
+    position: {lat: 35.6467139, lng: 139.7100777},
+  });
+  await pressControl('switch', 'Near me');
+}
+
+async function visitClinics(clinicCount) {
+  for (let number = 1; number <= clinicCount; number += 1) {
+    const id = `clinic-${number}`;
+    const name = `Clinic ${number}`;
+    fakeServer.setResponse(`GET /clinics/${id}`, buildClinic({id, name}));
+    await openScreen('ClinicDetail', {clinicId: id});
+    await screen.findByText(name);
+  }
+}
+
+afterEach(() => jest.useRealTimers());
 
 beforeEach(() => {
   fakeServer.setHandler('GET /clinics', ({query}) => {
@@ -41,14 +74,33 @@ it('clears filters that match nothing', async () => {
 
 it('shows the distance when location is granted', async () => {
   const device = await renderApp();
-  device.location.requestPosition.mockResolvedValue({
-    status: 'granted',
-    position: {lat: 35, lng: 139},
-  });
 
-  await pressControl('switch', 'Near me');
+  await enableNearMe(device);
 
   expect(await screen.findByText('Ebisu · 650 m')).toBeOnTheScreen();
+});
+
+it('sends only an approximate position', async () => {
+  await enableNearMe(await renderApp());
+
+  await waitFor(() =>
+    expect(getLastSearchQuery()).toMatchObject({lat: '35.647', lng: '139.71'}),
+  );
+});
+
+it('keeps Near me on when a guest signs in', async () => {
+  fakeServer.setResponse('POST /auth/login', buildCredentials());
+  fakeServer.setResponse('GET /me', buildUser());
+  const device = await renderApp({user: null});
+  await pressButton('Look around first');
+  await enableNearMe(device);
+
+  await openScreen('Welcome');
+  await fillField('E-mail', 'patient@example.com');
+  await fillField('Password', 'correct-password');
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('switch', {name: 'Near me'})).toBeChecked();
 });
 
 it('stays sorted by area when location is denied', async () => {
@@ -80,6 +132,64 @@ it('carries the female filter over into the picker', async () => {
   await pressButton('Book');
 
   expect(await screen.findByRole('radio', {name: 'Female'})).toBeChecked();
+});
+
+it('opens the picker on the time that the same-day filter found', async () => {
+  fakeServer.setResponse(
+    'GET /clinics/clinic-1',
+    buildClinic({
+      menus: [
+        buildMenu({id: 'long', minutes: 60}),
+        buildMenu({id: 'short', minutes: 30}),
+      ],
+    }),
+  );
+  const slotsByMenuId = {long: [], short: [buildSlot('23:30', 0)]};
+  fakeServer.setHandler('GET /clinics/clinic-1/slots', ({query}) => [
+    200,
+    buildSlotPage(slotsByMenuId[query.menuId]),
+  ]);
+  await renderApp();
+  await pressControl('checkbox', 'Same-day');
+
+  await pressButton(/Test Clinic/);
+  await pressButton('Book');
+
+  expect(await screen.findByRole('button', {name: '23:30'})).toBeOnTheScreen();
+});
+
+it('drops the date filter once its day has ended', async () => {
+  await renderApp();
+  await pressButton('Date');
+  await pressControl('radio', 'Today');
+  jest.useFakeTimers({now: Date.now() + DAY_MS, advanceTimers: true});
+
+  await returnFromBackground();
+
+  await waitFor(() =>
+    expect(getLastSearchQuery()).not.toHaveProperty('availableDate'),
+  );
+});
+
+it('shows that new results are loading behind the previous ones', async () => {
+  await renderApp();
+  await screen.findByText('Test Clinic');
+  fakeServer.setHandler('GET /clinics', () => new Promise(() => {}));
+
+  await pressControl('checkbox', 'Private room');
+
+  expect(await screen.findByLabelText('Searching')).toBeOnTheScreen();
+});
+
+it('keeps only the last visited clinics for offline use', async () => {
+  const device = await renderApp();
+  await visitClinics(MAX_VISITED_CLINIC_COUNT + 1);
+  await disconnectNetwork();
+  await restartApp(device);
+
+  await openScreen('ClinicDetail', {clinicId: 'clinic-1'});
+
+  expect(await screen.findByText('No connection')).toBeOnTheScreen();
 });
 
 it('opens a visited clinic from a cold start without a network', async () => {

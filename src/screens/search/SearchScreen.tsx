@@ -13,6 +13,8 @@ import {TabPage} from '../../components/TabPage';
 import {useClinicSearch, useVisitedClinics} from '../../hooks/clinics';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useIsOnline} from '../../hooks/useIsOnline';
+import {useNow} from '../../hooks/useNow';
+import {getWallClock, JAPAN_TIME_ZONE, type LocalDate} from '../../utils/dates';
 import {FilterChips, type SearchFilters} from './FilterChips';
 import {NearMeButton} from './NearMeButton';
 import {SearchField} from './SearchField';
@@ -21,11 +23,19 @@ import {VisitedClinics} from './VisitedClinics';
 
 const TYPING_DELAY_MS = 250;
 
+/** The screen stays mounted for days, so the chosen date can become a past one. */
+function dropPastDate(filters: SearchFilters, today: LocalDate): SearchFilters {
+  const isPast = filters.availableDate && filters.availableDate < today;
+  return isPast ? {...filters, availableDate: undefined} : filters;
+}
+
 export function SearchScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const [text, setText] = useState('');
-  const [filters, setFilters] = useState<SearchFilters>({});
+  const [chosenFilters, setFilters] = useState<SearchFilters>({});
+  const today = getWallClock(useNow(), JAPAN_TIME_ZONE).date;
+  const filters = dropPastDate(chosenFilters, today);
   const {position, isLocating, togglePosition} = useSearchPosition();
   const debouncedText = useDebouncedValue(text.trim(), TYPING_DELAY_MS);
   const clinics = useClinicSearch({q: debouncedText, ...filters, ...position});
@@ -43,7 +53,7 @@ export function SearchScreen() {
       clinicId: clinic.id,
       distanceMeters: clinic.distanceMeters ?? undefined,
       female: filters.female,
-      date: filters.availableDate,
+      date: filters.sameDay ? today : filters.availableDate,
     });
   }
 
@@ -57,13 +67,27 @@ export function SearchScreen() {
           onPress={togglePosition}
         />
       }
-      headerContent={<SearchField value={text} onChange={setText} />}>
+      headerContent={
+        <SearchField
+          value={text}
+          isSearching={clinics.isPlaceholderData}
+          onChange={setText}
+        />
+      }>
       {showsVisitedClinics ? (
         <VisitedClinics clinics={visitedClinics} />
       ) : (
         <QueryList
+          // The header's controls work while the list is scrolled, and their results start at the top.
+          key={`${debouncedText}/${Boolean(position)}`}
           query={clinics}
-          header={<FilterChips filters={filters} onChange={setFilters} />}
+          header={
+            <FilterChips
+              filters={filters}
+              today={today}
+              onChange={setFilters}
+            />
+          }
           renderItem={clinic => (
             <ClinicListCard
               clinic={clinic}

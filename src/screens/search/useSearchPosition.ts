@@ -1,12 +1,18 @@
 import {useQuery} from '@tanstack/react-query';
 import {Linking} from 'react-native';
-import {transientQueryOptions} from '../../account/queryCache';
+import {deviceQueryOptions} from '../../account/queryCache';
 import {useDevice} from '../../context/DeviceContext';
-import {useDraft} from '../../hooks/useDraft';
+import type {Position} from '../../device/DeviceServices';
+import {useDeviceSetting} from '../../hooks/useDeviceSetting';
 import {i18n} from '../../i18n';
 import {showToast} from '../../utils/toasts';
 
 const POSITION_STALE_TIME_MS = 5 * 60_000;
+
+/** Rounds to about 100 m: the position is sent in a URL, which proxies log. */
+function roundPosition({lat, lng}: Position): Position {
+  return {lat: Number(lat.toFixed(3)), lng: Number(lng.toFixed(3))};
+}
 
 function showLocationToast(status: 'denied' | 'failed'): void {
   const openSettings = {
@@ -24,23 +30,24 @@ function showLocationToast(status: 'denied' | 'failed'): void {
 /** The position to sort by. The choice of "Near me" is stored; the position never is. */
 export function useSearchPosition() {
   const {location} = useDevice();
-  const {draft: isEnabled = false, saveDraft: setIsEnabled} =
-    useDraft<boolean>('search/nearMe');
+  const [isEnabled = false, setIsEnabled] = useDeviceSetting<boolean>(
+    'nearMe',
+    false,
+  );
   const query = useQuery({
     queryKey: ['position'],
     async queryFn() {
       const result = await location.requestPosition();
       if (result.status === 'granted') {
-        return result.position;
+        return roundPosition(result.position);
       }
       setIsEnabled(false);
       showLocationToast(result.status);
       throw new Error(`Position request ended with status ${result.status}`);
     },
-    ...transientQueryOptions,
+    ...deviceQueryOptions,
     enabled: isEnabled,
     staleTime: POSITION_STALE_TIME_MS,
-    networkMode: 'always',
     retry: false,
   });
 

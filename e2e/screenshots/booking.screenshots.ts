@@ -96,6 +96,9 @@ test('upcoming bookings', async ({
     'booking-detail',
     phone.getButton(t('bookings.detail.cancel')),
   );
+  await phone.getButton(t('bookings.detail.change')).click();
+  await captureScreen('picker-change', phone.getButton(TIME));
+  await phone.getButton(t('common.back')).click();
   await context.setOffline(true);
   await captureScreen(
     'booking-detail-offline',
@@ -114,13 +117,21 @@ test('past bookings', async ({
 }) => {
   const cancelled = await bookDemoVisit(patient, aoba, 1);
   await cancelBooking({client: patient.client, path: {id: cancelled.id}});
-  const declined = await bookDemoVisit(patient, stride, 2);
-  await declineBooking({client: stride.client, path: {id: declined.id}});
   await phone.launchSignedIn(patient);
   await phone.openTab(t('common.tabs.Bookings'));
   await captureScreen(
     'bookings-empty',
     phone.getText(t('bookings.empty.upcoming.title')),
+  );
+  const declined = await bookDemoVisit(patient, stride, 2);
+  await declineBooking({client: stride.client, path: {id: declined.id}});
+  await captureScreen(
+    'bookings-declined',
+    phone.getButton(
+      new RegExp(
+        t('bookings.declined', {clinicName: stride.name, dateTime: '.+'}),
+      ),
+    ),
   );
   await phone.getText(t('bookings.past')).click();
   await captureScreen(

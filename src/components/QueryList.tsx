@@ -23,6 +23,8 @@ type Props<Item> = {
   skeleton: ReactElement;
   empty: ReactElement;
   header?: ReactElement;
+  /** Shown after the last page. */
+  footer?: ReactElement;
 };
 
 /** A virtualized list of a query's items, with its states, paging and pull to refresh. */
@@ -32,6 +34,7 @@ export function QueryList<Item extends {id: string}>({
   skeleton,
   empty,
   header,
+  footer,
 }: Props<Item>) {
   const {colors} = useTheme();
   const isOnline = useIsOnline();
@@ -56,7 +59,7 @@ export function QueryList<Item extends {id: string}>({
         query.data ? empty : <QueryFallback query={query} skeleton={skeleton} />
       }
       ListFooterComponent={
-        pagedQuery && isOnline ? <NextPageFooter query={pagedQuery} /> : null
+        pagedQuery && isOnline ? <NextPageFooter query={pagedQuery} /> : footer
       }
       onEndReached={() => pagedQuery?.fetchNextPage({cancelRefetch: false})}
       refreshControl={

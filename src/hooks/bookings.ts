@@ -17,9 +17,13 @@ import {
 } from '../api/generated';
 import {cursorOptions, flattenPages, type Page} from '../api/pagination';
 import {useAccount} from '../context/AccountContext';
+import {isActiveBooking} from '../utils/bookings';
 import {couponKeys} from './coupons';
+import {SLOTS_KEY} from './slots';
 import {useWrite} from './useWrite';
 import {WAITLIST_KEY} from './waitlist';
+
+type BookingPages = InfiniteData<Page<BookingRead>>;
 
 export const bookingKeys = {
   all: ['bookings'],
@@ -49,7 +53,7 @@ function findListedBooking(
   bookingId: string,
 ): BookingRead | undefined {
   return queryClient
-    .getQueriesData<InfiniteData<Page<BookingRead>>>({
+    .getQueriesData<BookingPages>({
       queryKey: bookingKeys.lists,
     })
     .flatMap(([, pages]) => (pages ? flattenPages(pages) : []))
@@ -69,9 +73,38 @@ export function useBooking(bookingId: string) {
   });
 }
 
-/** A booking also uses or returns a coupon, and ends waitlist entries. */
+/** Keeps the upcoming list and its reminders right even if the refetch after a write fails. */
+function updateUpcomingList(
+  queryClient: QueryClient,
+  booking: BookingRead,
+): void {
+  queryClient.setQueryData<BookingPages>(
+    bookingKeys.list('upcoming'),
+    pages => {
+      if (!pages) {
+        return undefined;
+      }
+      // A changed booking has the `visitId` of the one that it replaces.
+      const items = flattenPages(pages)
+        .filter(({visitId}) => visitId !== booking.visitId)
+        .concat(booking)
+        .filter(isActiveBooking)
+        .sort(
+          (first, second) => Date.parse(first.start) - Date.parse(second.start),
+        );
+      return {pages: [{items, nextCursor: null}], pageParams: [undefined]};
+    },
+  );
+}
+
+/** A booking also takes or frees slots and a coupon, and ends waitlist entries. */
 function invalidateBookingData(queryClient: QueryClient): void {
-  for (const queryKey of [bookingKeys.all, couponKeys.list, WAITLIST_KEY]) {
+  for (const queryKey of [
+    bookingKeys.all,
+    SLOTS_KEY,
+    couponKeys.list,
+    WAITLIST_KEY,
+  ]) {
     queryClient.invalidateQueries({queryKey});
   }
 }
@@ -95,6 +128,7 @@ export function useSubmitBooking() {
         const {data} = replacedBookingId
           ? await changeBooking({...options, path: {id: replacedBookingId}})
           : await createBooking(options);
+        updateUpcomingList(queryClient, data);
         return data;
       } finally {
         // After a lost response the booking exists although the request failed.
@@ -110,6 +144,7 @@ export function useCancelBooking(bookingId: string) {
     try {
       const {data} = await cancelBooking({client, path: {id: bookingId}});
       queryClient.setQueryData(bookingKeys.detail(bookingId), data);
+      updateUpcomingList(queryClient, data);
     } finally {
       invalidateBookingData(queryClient);
     }

@@ -6,6 +6,7 @@ import {
 } from '../api/errors';
 import {i18n} from '../i18n';
 import {getErrorMessage} from '../utils/errorMessages';
+import {hideToast} from '../utils/toasts';
 import type {ValidationMessage} from '../utils/validation';
 
 export type FieldErrors<Values> = Partial<
@@ -32,6 +33,8 @@ export function useForm<Values extends object>({
     name: Name,
     value: Values[Name],
   ): void {
+    // The Retry of a failed submission would send the values from before this edit.
+    hideToast();
     setValues(previous => ({...previous, [name]: value}));
     setErrors(previous => ({...previous, [name]: undefined}));
   }

@@ -4,6 +4,8 @@ import {hideToast, showWriteErrorToast} from '../utils/toasts';
 
 type Callbacks<Result> = {
   onSuccess?(result: Result): void;
+  /** Runs in place of `onSuccess` when the patient has left the screen meanwhile. */
+  onSuccessAfterUnmount?(result: Result): void;
   /** Returns true when the screen shows the error itself, in place of the toast. */
   onError?(error: unknown): boolean;
 };
@@ -15,7 +17,7 @@ export type Write<Input, Result = unknown> = {
 
 /**
  * Runs a write once at a time, and shows a toast with Retry when it fails.
- * `callbacks` run only while the screen is mounted, so cache updates belong in `sendRequest`.
+ * `onSuccess` and `onError` need a mounted screen, so cache updates belong in `sendRequest`.
  */
 export function useWrite<Input = void, Result = unknown>(
   sendRequest: (input: Input) => Promise<Result>,
@@ -42,6 +44,8 @@ export function useWrite<Input = void, Result = unknown>(
       const result = await mutateAsync(input);
       if (isMounted.current) {
         callbacks.onSuccess?.(result);
+      } else {
+        callbacks.onSuccessAfterUnmount?.(result);
       }
     } catch (error) {
       const isShownByScreen = isMounted.current && callbacks.onError?.(error);

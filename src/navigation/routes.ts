@@ -3,12 +3,13 @@ import {
   type NavigatorScreenParams,
 } from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {BookingPeriod} from '../api/generated';
 import type {PrivatePhoto} from '../hooks/privatePhotos';
 import type {BookingRoutes} from '../screens/booking/routes';
 
 export type TabRoutes = {
   Search: undefined;
-  Bookings: undefined;
+  Bookings: {period: BookingPeriod} | undefined;
   Chat: undefined;
   Records: undefined;
   SelfCare: undefined;

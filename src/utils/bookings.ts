@@ -34,6 +34,14 @@ export function getStaffPreference(choice: {
   return choice.female ? 'female' : 'any';
 }
 
+export function formatBookingResult({status}: BookingRead): string {
+  return i18n.t(
+    status === 'confirmed'
+      ? 'booking.result.confirmed'
+      : 'booking.result.requested',
+  );
+}
+
 /** Names the practitioner only when the patient chose one: the clinic may reassign the others. */
 export function formatPractitioner(choice: {
   staff?: StaffSummary | null;

@@ -1,3 +1,5 @@
+import {getISODay} from 'date-fns/getISODay';
+import {parseISO} from 'date-fns/parseISO';
 import type {OpeningHoursOutput, OpeningPeriod} from '../api/generated';
 import type {LocalDate} from './dates';
 
@@ -11,11 +13,10 @@ export const WEEKDAYS = [
   'sun',
 ] as const;
 
-type Weekday = (typeof WEEKDAYS)[number];
+export type Weekday = (typeof WEEKDAYS)[number];
 
 export function getWeekday(date: LocalDate): Weekday {
-  // getUTCDay is 0 for Sunday, which index -1 maps to the last element.
-  return WEEKDAYS.at(new Date(date).getUTCDay() - 1) as Weekday;
+  return WEEKDAYS[getISODay(parseISO(date)) - 1] as Weekday;
 }
 
 export function getOpeningPeriods(

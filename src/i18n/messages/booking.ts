@@ -6,6 +6,7 @@ export const en = {
   picker: {
     title: 'Choose a time',
     changeTitle: 'Choose a new time',
+    currentTime: 'Now booked: {{dateTime}}',
     changeMenu: 'Change menu',
     practitioner: 'Practitioner',
     anyone: 'Anyone',
@@ -46,7 +47,9 @@ export const en = {
   result: {
     confirmed: "You're booked",
     requested: 'Request sent',
-    requestedMessage: 'We will tell you when the clinic answers.',
+    answerByMail: 'We will e-mail you when the clinic answers.',
+    answerInApp:
+      'Check Bookings for the answer. To get it by e-mail too, verify your address in My page.',
     questionnaireTitle: 'Fill in questionnaire now?',
     questionnaireMessage:
       'About 3 minutes. It saves you time at the reception desk.',
@@ -62,6 +65,7 @@ export const ja: Japanese<typeof en> = {
   picker: {
     title: '日時を選ぶ',
     changeTitle: '変更後の日時を選ぶ',
+    currentTime: '現在のご予約：{{dateTime}}',
     changeMenu: 'メニューを変更',
     practitioner: '担当スタッフ',
     anyone: '指名なし',
@@ -103,7 +107,9 @@ export const ja: Japanese<typeof en> = {
   result: {
     confirmed: 'ご予約が確定しました',
     requested: 'リクエストを送信しました',
-    requestedMessage: '鍼灸院から返答があり次第お知らせします。',
+    answerByMail: '結果はメールでお知らせします。',
+    answerInApp:
+      '結果は「予約」タブでご確認ください。マイページでメールアドレスの確認を済ませると、メールでも届きます。',
     questionnaireTitle: '問診票を記入しますか？',
     questionnaireMessage:
       '所要時間は3分ほどです。当日の受付がスムーズになります。',

@@ -24,7 +24,7 @@ export const en = {
     slot_too_soon: 'Booking closes 30 minutes before the start',
     menu_unavailable: 'This menu is no longer offered',
     coupon_unavailable: 'This coupon cannot be used for this booking.',
-    booking_overlap: 'You already have a booking at this time.',
+    booking_overlap: 'You already have a booking at this time',
     booking_limit_exceeded:
       'You can hold up to 20 bookings, and 3 open requests at one clinic.',
     booking_started:
@@ -67,7 +67,7 @@ export const ja: Japanese<typeof en> = {
     slot_too_soon: 'ご予約は開始の30分前までです',
     menu_unavailable: 'このメニューは受付を終了しました',
     coupon_unavailable: 'このクーポンは今回のご予約にはご利用いただけません。',
-    booking_overlap: '同じ時間帯に別のご予約があります。',
+    booking_overlap: '同じ時間帯に別のご予約があります',
     booking_limit_exceeded:
       'ご予約は20件まで、承認待ちは1院につき3件までです。',
     booking_started: '開始時刻を過ぎています。鍼灸院にご連絡ください。',

@@ -2,6 +2,7 @@ import type {Japanese} from '../Japanese';
 
 export const en = {
   title: 'Waitlist',
+  openingsTitle: 'Waitlist openings',
   offerTitle: 'No time that suits you?',
   offerMessage: 'Join the waitlist for this day',
   terms:
@@ -27,6 +28,7 @@ export const en = {
 
 export const ja: Japanese<typeof en> = {
   title: 'キャンセル待ち',
+  openingsTitle: '空きのお知らせ',
   offerTitle: 'ご希望の時間がない場合',
   offerMessage: 'この日のキャンセル待ちに登録',
   terms:

@@ -15,8 +15,10 @@ import {useClinic} from '../../hooks/clinics';
 import {useDraft} from '../../hooks/useDraft';
 import {useForm} from '../../hooks/useForm';
 import type {ScreenProps} from '../../navigation/routes';
+import {formatBookingResult} from '../../utils/bookings';
 import {computeDiscountYen} from '../../utils/coupons';
 import {getErrorMessage} from '../../utils/errorMessages';
+import {formatDateTime} from '../../utils/format';
 import {showToast} from '../../utils/toasts';
 import {validateLength} from '../../utils/validation';
 import {ChoiceSummary} from './ChoiceSummary';
@@ -25,6 +27,10 @@ import {ReplacementNotice} from './ReplacementNotice';
 import {useCouponChoice} from './useCouponChoice';
 
 const MAX_NOTE_LENGTH = 500;
+
+function showRefusalToast(error: unknown, message?: string): void {
+  showToast({type: 'warning', title: getErrorMessage(error), message});
+}
 
 export function BookingConfirmScreen({
   navigation,
@@ -58,9 +64,22 @@ export function BookingConfirmScreen({
     saveDraft(note);
   }
 
-  function showResult(booking: BookingRead) {
+  function deleteDrafts() {
     deleteDraft();
     couponChoice.deleteDraft();
+  }
+
+  function showResultToast(booking: BookingRead) {
+    deleteDrafts();
+    showToast({
+      type: 'success',
+      title: formatBookingResult(booking),
+      message: formatDateTime(booking.start, clinic.timeZone),
+    });
+  }
+
+  function showResultScreen(booking: BookingRead) {
+    deleteDrafts();
     navigation.popTo('Home', {screen: 'Bookings'});
     navigation.navigate('BookingResult', {booking});
   }
@@ -70,25 +89,20 @@ export function BookingConfirmScreen({
       case 'slot_taken':
       case 'slot_too_soon':
       case 'menu_unavailable':
-        showToast({
-          type: 'warning',
-          title: getErrorMessage(error),
-          message: t('booking.confirm.chooseAnother'),
-        });
+      case 'booking_overlap':
+        showRefusalToast(error, t('booking.confirm.chooseAnother'));
         navigation.goBack();
         return true;
       case 'price_changed':
       case 'coupon_unavailable':
-        showToast({
-          type: 'warning',
-          title: getErrorMessage(error),
-          message: t('booking.confirm.checkPrice'),
-        });
+        showRefusalToast(error, t('booking.confirm.checkPrice'));
         clinicQuery.refetch();
         couponChoice.query.refetch();
         return true;
       case 'idempotency_key_reused':
-        showToast({type: 'warning', title: getErrorMessage(error)});
+      case 'booking_started':
+      case 'booking_status_conflict':
+        showRefusalToast(error);
         navigation.popTo('Home', {screen: 'Bookings'});
         return true;
       default:
@@ -109,7 +123,11 @@ export function BookingConfirmScreen({
       };
       submitBooking.submit(
         {body, idempotencyKey, replacedBookingId: replacedBooking?.id},
-        {onSuccess: showResult, onError: handleRefusal},
+        {
+          onSuccess: showResultScreen,
+          onSuccessAfterUnmount: showResultToast,
+          onError: handleRefusal,
+        },
       );
     }
   }

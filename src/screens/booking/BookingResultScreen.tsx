@@ -10,9 +10,10 @@ import {Column} from '../../components/Layout';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
+import {useSignedInUser} from '../../hooks/profile';
 import type {ScreenProps} from '../../navigation/routes';
 import {useNotificationPrompt} from '../../reminders/useNotificationPrompt';
-import {formatPractitioner} from '../../utils/bookings';
+import {formatBookingResult, formatPractitioner} from '../../utils/bookings';
 import {formatDateTime, joinDetails} from '../../utils/format';
 import {QuestionnairePrompt} from './QuestionnairePrompt';
 
@@ -23,7 +24,7 @@ export function BookingResultScreen({
   const {booking} = route.params;
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isConfirmed = booking.status === 'confirmed';
+  const {isVerified} = useSignedInUser();
   useNotificationPrompt();
 
   return (
@@ -34,11 +35,7 @@ export function BookingResultScreen({
           <Column align="center" gap={6}>
             <SuccessIllustration aria-hidden width={220} height={165} />
             <AppText centered role="heading" variant="title">
-              {t(
-                isConfirmed
-                  ? 'booking.result.confirmed'
-                  : 'booking.result.requested',
-              )}
+              {formatBookingResult(booking)}
             </AppText>
             <AppText centered color="textMuted">
               {joinDetails(
@@ -49,11 +46,15 @@ export function BookingResultScreen({
               {booking.clinic.name}
             </AppText>
           </Column>
-          {!isConfirmed && (
+          {booking.status === 'requested' && (
             <Notice
               tone="warning"
               icon={Hourglass}
-              message={t('booking.result.requestedMessage')}
+              message={t(
+                isVerified
+                  ? 'booking.result.answerByMail'
+                  : 'booking.result.answerInApp',
+              )}
             />
           )}
           {booking.questionnaireSentAt ? (

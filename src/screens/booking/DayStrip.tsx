@@ -7,10 +7,17 @@ import {radius, type ColorName, type Theme} from '../../theme/tokens';
 import {useStyles} from '../../theme/useTheme';
 import type {LocalDate} from '../../utils/dates';
 import {formatDate, formatDatePart} from '../../utils/format';
+import {getWeekday, type Weekday} from '../../utils/openingHours';
 import type {PickerDay} from './pickerDays';
 import {useScrollToSelection} from './useScrollToSelection';
 
 const LOW_SLOT_COUNT = 3;
+
+/** The colours of a Japanese calendar. */
+const WEEKEND_COLORS: Partial<Record<Weekday, ColorName>> = {
+  sat: 'linkText',
+  sun: 'error',
+};
 
 type Props = {
   days: PickerDay[];
@@ -50,6 +57,7 @@ export function DayStrip({days, selectedDate, onSelect}: Props) {
         const isEmpty = day.slots.length === 0;
         const unselectedColor = isEmpty ? 'textMuted' : 'text';
         const color = isSelected ? 'onPrimary' : unselectedColor;
+        const weekdayColor = WEEKEND_COLORS[getWeekday(day.date)] ?? color;
         return (
           <Touchable
             key={day.date}
@@ -63,7 +71,9 @@ export function DayStrip({days, selectedDate, onSelect}: Props) {
               isEmpty && styles.empty,
               isSelected && styles.selected,
             ]}>
-            <AppText variant="caption" color={color}>
+            <AppText
+              variant="caption"
+              color={isSelected ? color : weekdayColor}>
               {day.isToday
                 ? t('common.today')
                 : formatDatePart(day.date, 'weekday')}

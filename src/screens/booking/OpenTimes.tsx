@@ -1,11 +1,7 @@
 import Globe from 'lucide-react-native/icons/globe';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {
-  ClinicRead,
-  ListOpenSlotsData,
-  OpenSlot,
-} from '../../api/generated';
+import type {ClinicRead, ListOpenSlotsData} from '../../api/generated';
 import {AppText} from '../../components/AppText';
 import {IconLabel} from '../../components/IconLabel';
 import {Column, Row} from '../../components/Layout';
@@ -15,6 +11,7 @@ import {useOpenSlots} from '../../hooks/slots';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import type {LocalDate} from '../../utils/dates';
 import {findZoneName, formatDatePart} from '../../utils/format';
+import type {LocalSlot} from '../../utils/slots';
 import {DayStrip} from './DayStrip';
 import {DayTimes} from './DayTimes';
 import {NoOpenTimes} from './NoOpenTimes';
@@ -25,7 +22,7 @@ type Props = {
   filters: ListOpenSlotsData['query'];
   preferredDate: LocalDate | undefined;
   onSelectDate(date: LocalDate): void;
-  onSelectSlot(slot: OpenSlot): void;
+  onSelectSlot(slot: LocalSlot): void;
   renderWaitlistOffer(date: LocalDate): ReactNode;
 };
 

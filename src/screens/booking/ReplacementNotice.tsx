@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import type {BookingRead} from '../../api/generated';
 import {Notice} from '../../components/Notice';
+import {useBooking} from '../../hooks/bookings';
 import {formatDateTime} from '../../utils/format';
 
 export function ReplacementNotice({
@@ -11,8 +12,10 @@ export function ReplacementNotice({
   autoConfirm: boolean;
 }) {
   const {t} = useTranslation();
+  // The clinic may have confirmed the request since the picker opened.
+  const {status} = useBooking(booking.id).data ?? booking;
   const dateTime = formatDateTime(booking.start, booking.clinic.timeZone);
-  return booking.status === 'confirmed' && !autoConfirm ? (
+  return status === 'confirmed' && !autoConfirm ? (
     <Notice
       tone="warning"
       message={t('booking.confirm.givesUpConfirmed', {dateTime})}

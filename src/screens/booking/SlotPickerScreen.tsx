@@ -1,45 +1,21 @@
-import Ticket from 'lucide-react-native/icons/ticket';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import {useTranslation} from 'react-i18next';
-import type {OpenSlot} from '../../api/generated';
 import {FallbackScreen} from '../../components/FallbackScreen';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
 import {useClinic} from '../../hooks/clinics';
-import {useClinicCoupons} from '../../hooks/coupons';
 import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
 import type {ScreenProps} from '../../navigation/routes';
 import {useRequireSignIn} from '../../navigation/useRequireSignIn';
 import {getStaffPreference} from '../../utils/bookings';
-import {getLastValidDate} from '../../utils/coupons';
-import {formatDate} from '../../utils/format';
+import {formatDateTime} from '../../utils/format';
+import type {LocalSlot} from '../../utils/slots';
+import {ChosenCouponNotice} from './ChosenCouponNotice';
 import {MenuSelector} from './MenuSelector';
 import {OpenTimes, OpenTimesSkeleton} from './OpenTimes';
 import {PractitionerSelector} from './PractitionerSelector';
 import {WaitlistOffer} from './WaitlistOffer';
-
-function ChosenCouponNotice({
-  clinicId,
-  couponId,
-}: {
-  clinicId: string;
-  couponId: string;
-}) {
-  const {t} = useTranslation();
-  const coupon = useClinicCoupons(clinicId).data?.find(
-    ({id}) => id === couponId,
-  );
-  if (!coupon) {
-    return null;
-  }
-  const date = formatDate(getLastValidDate(coupon));
-  return (
-    <Notice
-      icon={Ticket}
-      message={t('coupons.chosen', {title: coupon.title, date})}
-    />
-  );
-}
 
 export function SlotPickerScreen({
   navigation,
@@ -80,7 +56,9 @@ export function SlotPickerScreen({
   const female = !staff && Boolean(route.params.female);
   const staffPreference = getStaffPreference({staff, female});
   const visitChoice = {clinic, menu, staff, staffPreference};
-  const selectSlot = (slot: OpenSlot) =>
+  const selectSlot = (slot: LocalSlot) => {
+    // Without a date, the picker would move to another day once this one's last time is taken.
+    navigation.setParams({date: slot.date});
     requireSignIn(() =>
       navigation.navigate('BookingConfirm', {
         ...visitChoice,
@@ -89,10 +67,19 @@ export function SlotPickerScreen({
         replacedBooking,
       }),
     );
+  };
 
   return (
     <Screen title={title}>
       <ScrollContent>
+        {replacedBooking && (
+          <Notice
+            icon={CalendarClock}
+            message={t('booking.picker.currentTime', {
+              dateTime: formatDateTime(replacedBooking.start, clinic.timeZone),
+            })}
+          />
+        )}
         {menuId && menuId !== menu.id && (
           <Notice tone="warning" message={t('booking.picker.menuGone')} />
         )}

@@ -7,7 +7,7 @@ import type {
   StaffRead,
 } from '../../api/generated';
 
-export type SlotPickerParams = {
+type SlotPickerParams = {
   clinicId: string;
   menuId?: string;
   staffId?: string;

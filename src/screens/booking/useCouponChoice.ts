@@ -1,6 +1,7 @@
 import {useClinicCoupons} from '../../hooks/coupons';
 import {useDraft} from '../../hooks/useDraft';
 import {isCouponValidAt} from '../../utils/coupons';
+import {hideToast} from '../../utils/toasts';
 import type {BookingChoice} from './routes';
 
 export type CouponChoice = ReturnType<typeof useCouponChoice>;
@@ -24,6 +25,12 @@ export function useCouponChoice(choice: BookingChoice) {
   const coupon = validCoupons.find(({id}) => id === selectedId);
   const isUnresolved = selectedId !== null && !coupon;
 
+  function selectCoupon(couponId: string | null): void {
+    // The Retry of a failed booking would send the previous coupon.
+    hideToast();
+    saveDraft(couponId);
+  }
+
   return {
     query,
     validCoupons,
@@ -31,7 +38,7 @@ export function useCouponChoice(choice: BookingChoice) {
     isFromReplacedBooking: selectedId === replacedBooking?.couponId,
     isSelectionLoading: isUnresolved && query.isPending,
     isSelectionInvalid: isUnresolved && query.data !== undefined,
-    selectCoupon: saveDraft,
+    selectCoupon,
     deleteDraft,
   };
 }

@@ -1,6 +1,4 @@
-import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import MapPin from 'lucide-react-native/icons/map-pin';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import {useTranslation} from 'react-i18next';
 import {Avatar} from '../../components/Avatar';
@@ -15,7 +13,7 @@ import {useBooking} from '../../hooks/bookings';
 import {useNow} from '../../hooks/useNow';
 import type {ScreenProps} from '../../navigation/routes';
 import {canModifyBooking} from '../../utils/bookings';
-import {openMap} from '../../utils/maps';
+import {MapRow} from '../clinic/MapRow';
 import {BookAgainButton} from './BookAgainButton';
 import {BookingActions} from './BookingActions';
 import {BookingSummary} from './BookingSummary';
@@ -70,7 +68,7 @@ export function BookingDetailScreen({
             message={t(`bookings.cancelReasons.${booking.cancelReason}`)}
           />
         )}
-        <VisitDetails booking={booking} canSendQuestionnaire={isModifiable} />
+        <VisitDetails booking={booking} isModifiable={isModifiable} />
         <ListCard>
           <ListRow
             leading={<Avatar subject={clinic} shape="square" />}
@@ -80,13 +78,7 @@ export function BookingDetailScreen({
               navigation.navigate('ClinicDetail', {clinicId: clinic.id})
             }
           />
-          <ListRow
-            icon={MapPin}
-            title={t('clinic.openInMap')}
-            subtitle={clinic.address}
-            actionIcon={ExternalLink}
-            onPress={() => openMap(clinic)}
-          />
+          <MapRow clinic={clinic} />
           <ListRow
             icon={MessageCircle}
             title={t('bookings.detail.chat')}

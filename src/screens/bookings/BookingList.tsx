@@ -8,12 +8,16 @@ import {QueryList} from '../../components/QueryList';
 import {CardListSkeleton} from '../../components/Skeleton';
 import {useBookingLists} from '../../hooks/bookings';
 import {useNow} from '../../hooks/useNow';
+import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
+import {useWaitlist} from '../../hooks/waitlist';
 import {InAppReminders} from '../../reminders/InAppReminders';
 import {CARD_GAP} from '../../theme/tokens';
 import {getWallClock} from '../../utils/dates';
 import {findRelativeDayName, formatDatePart} from '../../utils/format';
+import {isCurrentEntry} from '../../utils/waitlist';
 import {BookAgainButton} from './BookAgainButton';
 import {BookingCard} from './BookingCard';
+import {DeclinedBookings} from './DeclinedBookings';
 import {NextVisitActions} from './NextVisitActions';
 import {WaitlistSection} from './WaitlistSection';
 
@@ -21,6 +25,9 @@ export function BookingList({period}: {period: BookingPeriod}) {
   const {t} = useTranslation();
   const now = useNow();
   const query = useBookingLists()[period];
+  const waitlist = useWaitlist();
+  useRefetchOnFocus(waitlist.refetch);
+  const waitlistEntries = waitlist.data?.filter(isCurrentEntry) ?? [];
   const isPast = period === 'past';
   // Offline, the stored upcoming list can start with visits that have ended.
   const nextVisit = isPast
@@ -64,9 +71,21 @@ export function BookingList({period}: {period: BookingPeriod}) {
       header={
         isPast ? undefined : (
           <Column gap={CARD_GAP}>
+            <DeclinedBookings />
             <InAppReminders />
-            <WaitlistSection />
+            <WaitlistSection
+              title={t('waitlist.openingsTitle')}
+              entries={waitlistEntries.filter(entry => entry.notifiedAt)}
+            />
           </Column>
+        )
+      }
+      footer={
+        isPast ? undefined : (
+          <WaitlistSection
+            title={t('waitlist.title')}
+            entries={waitlistEntries.filter(entry => !entry.notifiedAt)}
+          />
         )
       }
       renderItem={renderBooking}

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import type {BookingPeriod} from '../../api/generated';
 import BookingsIllustration from '../../assets/illustrations/bookings.svg';
@@ -6,14 +6,19 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {SignInPrompt} from '../../components/SignInPrompt';
 import {TabPage} from '../../components/TabPage';
 import {useUser} from '../../context/AccountContext';
+import type {TabRoutes} from '../../navigation/routes';
 import {BookingList} from './BookingList';
 
 const PERIODS: BookingPeriod[] = ['upcoming', 'past'];
 
-export function BookingsScreen() {
+export function BookingsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<TabRoutes, 'Bookings'>) {
   const {t} = useTranslation();
   const user = useUser();
-  const [period, setPeriod] = useState<BookingPeriod>('upcoming');
+  // Navigating here without params, as after a booking, returns to the upcoming list.
+  const period = route.params?.period ?? 'upcoming';
   const options = PERIODS.map(value => ({
     value,
     label: t(`bookings.${value}`),
@@ -27,7 +32,7 @@ export function BookingsScreen() {
           <SegmentedControl
             options={options}
             value={period}
-            onChange={setPeriod}
+            onChange={value => navigation.setParams({period: value})}
           />
         )
       }>

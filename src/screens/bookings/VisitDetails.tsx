@@ -45,13 +45,14 @@ function QuestionnaireRow({booking}: {booking: BookingRead}) {
   );
 }
 
-type Props = {booking: BookingRead; canSendQuestionnaire: boolean};
+type Props = {booking: BookingRead; isModifiable: boolean};
 
-export function VisitDetails({booking, canSendQuestionnaire}: Props) {
+export function VisitDetails({booking, isModifiable}: Props) {
   const {t} = useTranslation();
   const hasQuestionnaireRow =
-    canSendQuestionnaire || booking.questionnaireSentAt !== null;
-  const hasPrice = booking.status !== 'cancelled';
+    isModifiable || booking.questionnaireSentAt !== null;
+  const hasPrice =
+    booking.status !== 'cancelled' && booking.status !== 'no_show';
   const hasNote = booking.note !== '';
   if (!hasQuestionnaireRow && !hasPrice && !hasNote) {
     return null;
@@ -75,7 +76,7 @@ export function VisitDetails({booking, canSendQuestionnaire}: Props) {
           subtitle={booking.note}
         />
       )}
-      {booking.status === 'confirmed' && (
+      {isModifiable && booking.status === 'confirmed' && (
         <AddToCalendarRow bookingId={booking.id} />
       )}
     </ListCard>

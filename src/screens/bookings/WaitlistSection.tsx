@@ -7,10 +7,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Layout';
 import {Pill} from '../../components/Pill';
-import {useRefetchOnFocus} from '../../hooks/useRefetchOnFocus';
-import {useWaitlist} from '../../hooks/waitlist';
 import {formatPractitioner, getStaffPreference} from '../../utils/bookings';
-import {getToday} from '../../utils/dates';
 import {joinDetails} from '../../utils/format';
 import {openWaitlistDay} from '../../utils/waitlist';
 import {DateColumn} from './DateColumn';
@@ -61,21 +58,16 @@ function WaitlistCard({entry}: {entry: WaitlistEntryRead}) {
   );
 }
 
-export function WaitlistSection() {
-  const {t} = useTranslation();
-  const query = useWaitlist();
-  useRefetchOnFocus(query.refetch);
-  // Offline, the stored list can hold entries whose day has ended.
-  const entries = (query.data ?? []).filter(
-    ({date, clinic}) => date >= getToday(clinic.timeZone),
-  );
+type Props = {title: string; entries: WaitlistEntryRead[]};
+
+export function WaitlistSection({title, entries}: Props) {
   if (entries.length === 0) {
     return null;
   }
   return (
     <Column gap={10}>
       <AppText role="heading" variant="heading">
-        {t('waitlist.title')}
+        {title}
       </AppText>
       {entries.map(entry => (
         <WaitlistCard key={entry.id} entry={entry} />

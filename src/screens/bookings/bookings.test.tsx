@@ -36,6 +36,63 @@ it('says who cancelled a booking', async () => {
   ).toBeOnTheScreen();
 });
 
+describe('a booking that the clinic declined', () => {
+  const NOTICE = /^Test Clinic could not take your booking/;
+  const declinedBooking = buildBooking({
+    status: 'cancelled',
+    cancelReason: 'clinic',
+    updatedAt: '2027-01-08T00:00:00Z',
+  });
+
+  async function openUpcomingList(bookingsByPeriod) {
+    fakeServer.setHandler('GET /bookings', ({query}) => [
+      200,
+      {items: bookingsByPeriod[query.period], nextCursor: null},
+    ]);
+    await renderApp();
+    await pressControl('tab', 'Bookings');
+  }
+
+  it('has a notice in the upcoming list', async () => {
+    await openUpcomingList({upcoming: [], past: [declinedBooking]});
+
+    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+  });
+
+  it('has no notice once the patient has booked there again', async () => {
+    const newBooking = buildBooking({
+      id: 'booking-2',
+      createdAt: '2027-01-08T01:00:00Z',
+    });
+
+    await openUpcomingList({upcoming: [newBooking], past: [declinedBooking]});
+
+    await screen.findByText('Confirmed');
+    expect(screen.queryByText(NOTICE)).not.toBeOnTheScreen();
+  });
+});
+
+it('removes a cancelled booking from the list although the refetch fails', async () => {
+  await openBooking(buildBooking());
+  fakeServer.setResponse(
+    'POST /bookings/booking-1/cancel',
+    buildBooking({status: 'cancelled', cancelReason: 'patient'}),
+  );
+  fakeServer.setError('GET /bookings', 500, 'internal_error');
+
+  await pressButton('Cancel');
+  await pressButton('Cancel booking');
+  await pressButton('Back');
+
+  expect(await screen.findByText('No upcoming bookings')).toBeOnTheScreen();
+});
+
+it('shows no price to pay for a missed visit', async () => {
+  await openBooking(buildBooking({status: 'no_show'}));
+
+  expect(screen.queryByText('¥3,300 at the clinic')).not.toBeOnTheScreen();
+});
+
 it('offers no Cancel after the start', async () => {
   await openBooking(buildBooking({start: buildTokyoTime('10:00', -1)}));
 
@@ -133,8 +190,11 @@ it('says so when no app opens the calendar file', async () => {
   ).toBeOnTheScreen();
 });
 
-it('offers no calendar file for a request', async () => {
-  await openBooking(buildBooking({status: 'requested'}));
+it.each([
+  ['a request', {status: 'requested'}],
+  ['a past visit', {start: buildTokyoTime('10:00', -1)}],
+])('offers no calendar file for %s', async (_description, overrides) => {
+  await openBooking(buildBooking(overrides));
 
   expect(screen.queryByText('Add to calendar')).not.toBeOnTheScreen();
 });

@@ -1,6 +1,7 @@
 import {focusManager} from '@tanstack/react-query';
-import {act, screen, waitFor} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
+  buildBooking,
   buildClinic,
   buildMenu,
   buildSlot,
@@ -55,7 +56,7 @@ async function openBookings(entries) {
   fakeServer.setList('GET /waitlist', entries);
   await renderApp();
   await pressControl('tab', 'Bookings');
-  await screen.findByText('Waitlist');
+  await screen.findAllByRole('heading', {name: /^Waitlist/});
 }
 
 beforeEach(() => {
@@ -65,8 +66,6 @@ beforeEach(() => {
     buildSlotPage([buildSlot('10:00', 1), buildSlot('16:00', 3)]),
   );
 });
-
-afterEach(() => act(async () => focusManager.setFocused(undefined)));
 
 it('joins with the day, menu and practitioner of the picker', async () => {
   await openJoinSheet();
@@ -80,6 +79,21 @@ it('promises no mail to an unverified address', async () => {
   await openJoinSheet(buildUser({isVerified: false}));
 
   expect(screen.getByText(/verify your address/)).toBeOnTheScreen();
+});
+
+it('lists openings above the visits and waiting entries below them', async () => {
+  fakeServer.setList('GET /bookings', [buildBooking()]);
+
+  await openBookings([buildEntry(), buildEntry({...OPENED, id: 'entry-2'})]);
+
+  const headings = screen.getAllByRole('heading', {
+    name: /^(Waitlist|Tomorrow)/,
+  });
+  expect(headings.map(heading => heading.props.children)).toEqual([
+    'Waitlist openings',
+    'Tomorrow',
+    'Waitlist',
+  ]);
 });
 
 it('removes an entry from Bookings', async () => {

@@ -125,6 +125,18 @@ it('keeps a removed coupon removed after slot_taken', async () => {
   expect(await screen.findByText('Use a coupon')).toBeOnTheScreen();
 });
 
+it('withdraws the Retry of a failed booking after a change of coupon', async () => {
+  fakeServer.setError('POST /bookings', 500, 'internal_error');
+  await openConfirmScreen();
+  await pressButton('Book this time');
+  await screen.findByRole('button', {name: 'Retry'});
+
+  await pressButton(/Use a coupon/);
+  await pressControl('radio', /Winter offer/);
+
+  expect(screen.queryByRole('button', {name: 'Retry'})).not.toBeOnTheScreen();
+});
+
 it('disables booking until the chosen coupon has loaded', async () => {
   fakeServer.setHandler('GET /coupons', () => new Promise(() => {}));
 

@@ -54,6 +54,17 @@ describe('profile', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('New Name');
   });
 
+  it('withdraws the Retry of a failed save after a further edit', async () => {
+    fakeServer.setError('PATCH /me', 500, 'internal_error');
+    await openProfile();
+    await pressButton('Save');
+    await screen.findByRole('button', {name: 'Retry'});
+
+    await fillField('Name', 'New Name');
+
+    expect(screen.queryByRole('button', {name: 'Retry'})).not.toBeOnTheScreen();
+  });
+
   it('discards an edit after asking', async () => {
     await openProfile();
     await fillField('Name', 'New Name');

@@ -19,7 +19,7 @@ type SearchQuery = NonNullable<SearchClinicsData['query']>;
 
 export const MAX_VISITED_CLINIC_COUNT = 50;
 
-const clinicKeys = {
+export const clinicKeys = {
   search: (query: SearchQuery) => ['clinics', 'search', query],
   visitedIds: ['clinics', 'visitedIds'],
   detail: (clinicId: string) => ['clinics', 'detail', clinicId],
@@ -45,7 +45,10 @@ function listVisitedIds(queryClient: QueryClient): string[] {
 }
 
 /** Puts `clinicId` first among the visited clinics, and evicts those beyond the limit. */
-function recordClinicVisit(queryClient: QueryClient, clinicId: string): void {
+export function recordClinicVisit(
+  queryClient: QueryClient,
+  clinicId: string,
+): void {
   const otherIds = listVisitedIds(queryClient).filter(id => id !== clinicId);
   const ids = [clinicId, ...otherIds];
   for (const id of ids.slice(MAX_VISITED_CLINIC_COUNT)) {

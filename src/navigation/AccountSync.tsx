@@ -1,3 +1,4 @@
+import {useBookingLists} from '../hooks/bookings';
 import {useProfileSync} from '../hooks/useProfileSync';
 import {useRecordSync} from '../hooks/useRecordSync';
 import {useWaitlistAlerts} from '../hooks/useWaitlistAlerts';
@@ -8,6 +9,7 @@ import {useReminderSync} from '../reminders/useReminderSync';
 export function AccountSync() {
   useRealtimeSync();
   useProfileSync();
+  useBookingLists();
   useRecordSync();
   useWaitlistAlerts();
   useReminderSync();

@@ -49,7 +49,7 @@ export const en = {
     requested: 'Request sent',
     answerByMail: 'We will e-mail you when the clinic answers.',
     answerInApp:
-      'Check Bookings for the answer. To get it by e-mail too, verify your address in My page.',
+      'Check Bookings for the answer. Verify your address in My page to get it by e-mail too.',
     questionnaireTitle: 'Fill in questionnaire now?',
     questionnaireMessage:
       'About 3 minutes. It saves you time at the reception desk.',

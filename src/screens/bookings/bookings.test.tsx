@@ -121,8 +121,10 @@ it('opens a booking from a cold start without a network', async () => {
   expect(await screen.findByText('¥3,300 at the clinic')).toBeOnTheScreen();
 });
 
-it('shows the past list offline although only the upcoming list was opened', async () => {
-  const device = await openBooking(buildBooking());
+it('shows the past list offline although Bookings was never opened', async () => {
+  fakeServer.setList('GET /bookings', [buildBooking()]);
+  const device = await renderApp();
+  await screen.findByText('No clinics match these filters');
   await disconnectNetwork();
   await restartApp(device);
   await pressControl('tab', 'Bookings');

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
+import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import type {ClinicCard} from '../../api/generated';
 import SearchIllustration from '../../assets/illustrations/search.svg';
 import {
@@ -42,6 +43,13 @@ export function SearchScreen() {
   const visitedClinics = useVisitedClinics();
   const showsVisitedClinics =
     !useIsOnline() && !clinics.data && visitedClinics.length > 0;
+  const hasNoResults = clinics.data?.length === 0;
+
+  useEffect(() => {
+    if (hasNoResults) {
+      AccessibilityInfo.announceForAccessibility(t('search.emptyTitle'));
+    }
+  }, [hasNoResults, t]);
 
   function clearFilters() {
     setText('');

@@ -1,6 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import {focusManager, onlineManager} from '@tanstack/react-query';
-import {configure} from '@testing-library/react-native';
+import {cleanupAsync, configure} from '@testing-library/react-native';
 import {fakeServer} from './fakeServer';
 import {fakeSocketServer} from './fakeSocket';
 
@@ -29,3 +30,6 @@ beforeEach(async () => {
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
 });
+
+// The automatic cleanup first yields to timers, which then update lists outside act().
+afterEach(cleanupAsync);

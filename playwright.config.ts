@@ -30,6 +30,7 @@ export default defineConfig({
   },
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts'},
+    {name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 1_200_000},
     {
       name: 'screenshots-en',
       testMatch: '*.screenshots.ts',

@@ -41,8 +41,12 @@ export class Phone {
       .and(this.page.locator(':visible:not([aria-hidden=true] *)'));
   }
 
+  getTab(name: string) {
+    return this.getControl('tab', new RegExp(`^${name}(,|$)`));
+  }
+
   async openTab(name: string) {
-    await this.getControl('tab', new RegExp(`^${name}(,|$)`)).click();
+    await this.getTab(name).click();
   }
 
   async openClinic(name: string) {

@@ -26,6 +26,8 @@ import {
 } from '../../dev/stack/settings';
 import type {Locale} from '../../src/api/generated';
 
+const UNREACHED_RATE_LIMIT = '100000/minute';
+
 /** The real server and the preview, on ports and a database of their own. */
 export class TestStack {
   readonly dataDirectory = mkdtempSync(path.join(tmpdir(), 'haribiyori-e2e-'));
@@ -81,7 +83,8 @@ export class TestStack {
     const env = {
       ...process.env,
       ...this.settings,
-      AUTH_RATE_LIMIT: '10000/minute',
+      AUTH_RATE_LIMIT: UNREACHED_RATE_LIMIT,
+      MESSAGE_RATE_LIMIT: UNREACHED_RATE_LIMIT,
     };
     this.processes.push(
       spawn(executable, commandArguments, {

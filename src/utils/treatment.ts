@@ -2,7 +2,7 @@ import type {LinkRead, RecordRead} from '../api/generated';
 import type {Tone} from '../theme/tokens';
 import {getWallClock, type LocalDate} from './dates';
 
-export type ReportStatus = 'off' | 'sentToday' | 'due' | 'notDue';
+type ReportStatus = 'off' | 'sentToday' | 'due' | 'notDue';
 
 export function filterByClinic<Item extends {clinicId: string}>(
   items: Item[],

@@ -18,6 +18,7 @@ export const en = {
   treatments: 'Treatments',
   pain: {
     label: 'Pain',
+    missing: 'Pain not recorded',
     change: 'Pain {{before}} → {{after}}',
     before: 'Pain before {{pain}}',
     after: 'Pain after {{pain}}',
@@ -80,6 +81,7 @@ export const ja: Japanese<typeof en> = {
   treatments: 'これまでの施術',
   pain: {
     label: '痛み',
+    missing: '痛みの記録なし',
     change: '痛み {{before}} → {{after}}',
     before: '施術前の痛み {{pain}}',
     after: '施術後の痛み {{pain}}',

@@ -1,7 +1,7 @@
-export type Size = {width: number; height: number};
+type Size = {width: number; height: number};
 
 /** The offsets are in points, from the centre of the frame. */
-export type Zoom = {scale: number; x: number; y: number};
+type Zoom = {scale: number; x: number; y: number};
 
 export const NO_ZOOM: Zoom = {scale: 1, x: 0, y: 0};
 

@@ -8,7 +8,11 @@ type Props = {pain: number | null; color: ColorName};
 export function PainScore({pain, color}: Props) {
   const {t} = useTranslation();
   return (
-    <Row accessible gap={4} align="baseline">
+    <Row
+      accessible
+      aria-label={pain === null ? t('records.pain.missing') : undefined}
+      gap={4}
+      align="baseline">
       <AppText variant="secondary" color="textMuted">
         {t('records.pain.label')}
       </AppText>

@@ -70,6 +70,14 @@ it.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+it('tells a screen reader that a pain score is missing', async () => {
+  await openRecords([buildRecord({painAfter: null})]);
+
+  await pressButton(/Pain before 7/);
+
+  expect(screen.getByLabelText('Pain not recorded')).toBeOnTheScreen();
+});
+
 it('charts self-reported pain', async () => {
   fakeServer.setList('GET /progress-reports', [buildReport({pain: 5})]);
 

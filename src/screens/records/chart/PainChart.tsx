@@ -16,12 +16,19 @@ import {GRID_SCORES, PainPlot} from './PainPlot';
 import type {PainPoint} from './painPoints';
 import {listTimeTicks, MONTH_LABEL_WIDTH} from './timeTicks';
 
+/** Larger labels at the ends of the time axis would extend beyond the card. */
+const MAX_LABEL_SCALE = 1.3;
+
+function useLabelScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_LABEL_SCALE);
+}
+
 type Props = {points: PainPoint[]; isDense: boolean};
 
 function ChartBody({points, isDense, width}: Props & {width: number}) {
   const navigation = useNavigation();
   const styles = useStyles(createStyles);
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useLabelScale();
   const scale = createTimeScale(points, width);
   const plottedPoints = plotPoints(points, scale);
   const labelWidth = MONTH_LABEL_WIDTH * fontScale;
@@ -34,6 +41,8 @@ function ChartBody({points, isDense, width}: Props & {width: number}) {
           centered
           variant="caption"
           color="textMuted"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           style={[styles.tick, {left: x - labelWidth / 2, width: labelWidth}]}>
           {label}
         </AppText>
@@ -58,7 +67,7 @@ function ChartBody({points, isDense, width}: Props & {width: number}) {
 }
 
 export function PainChart({points, isDense}: Props) {
-  const {fontScale} = useWindowDimensions();
+  const fontScale = useLabelScale();
   const [width, setWidth] = useState(0);
   const labelHeight = typography.caption.lineHeight * fontScale;
   return (
@@ -72,7 +81,11 @@ export function PainChart({points, isDense}: Props) {
         justify="space-between"
         style={{minHeight: PLOT_HEIGHT}}>
         {GRID_SCORES.map(score => (
-          <AppText key={score} variant="caption" color="textMuted">
+          <AppText
+            key={score}
+            variant="caption"
+            color="textMuted"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {score}
           </AppText>
         ))}

@@ -15,7 +15,7 @@ export type TimeScale = {
   end: number;
   getX(time: number): number;
 };
-export type TouchArea = {recordId: string; left: number; width: number};
+type TouchArea = {recordId: string; left: number; width: number};
 
 export function getPainY(pain: number): number {
   const range = PLOT_HEIGHT - 2 * VERTICAL_INSET;

@@ -11,7 +11,7 @@ const MONTH_STEPS = [1, 2, 3, 4, 6];
 const DAY_LABEL_WIDTH = 56;
 export const MONTH_LABEL_WIDTH = 68;
 
-export type Tick = {x: number; label: string};
+type Tick = {x: number; label: string};
 
 /** Keeps each tick that neither overlaps nor repeats an earlier one of `candidates`. */
 function removeCollisions(candidates: Tick[], labelWidth: number): Tick[] {

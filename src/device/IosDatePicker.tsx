@@ -17,7 +17,13 @@ export function IosDatePicker({
 }: DatePickerProps) {
   const [date, setDate] = useState(() => parseISO(value));
   return (
-    <Sheet visible title={label} onClose={onDismiss}>
+    <Sheet
+      visible
+      title={label}
+      onClose={onDismiss}
+      footer={
+        <Button label="OK" onPress={() => onSelect(getWallClock(date).date)} />
+      }>
       <DateTimePicker
         mode="date"
         display="spinner"
@@ -27,7 +33,6 @@ export function IosDatePicker({
         onValueChange={(_event, newDate) => setDate(newDate)}
         style={styles.picker}
       />
-      <Button label="OK" onPress={() => onSelect(getWallClock(date).date)} />
     </Sheet>
   );
 }

@@ -184,7 +184,7 @@ export const ja: Japanese<typeof en> = {
     complaint: {title: 'ご相談の内容', message: 'わかる範囲でご記入ください。'},
     body: {
       title: '気になる部位',
-      message: '該当する部位があればタップしてください。',
+      message: 'あれば図をタップしてください。',
     },
     health: {
       title: 'お体の状態',
@@ -301,7 +301,7 @@ export const ja: Japanese<typeof en> = {
   previous: {
     offer: '{{date}}の回答を確認して使う',
     title: 'お変わりありませんか？',
-    message: '反映したあとも、送信前に修正できます。',
+    message: '送信前に修正することもできます。',
     use: 'この内容を使う',
     dismiss: '新しく回答する',
   },

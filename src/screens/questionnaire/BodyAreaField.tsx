@@ -53,7 +53,8 @@ export function BodyAreaField({value = [], onChange}: Props) {
           label={t('questionnaire.body.chooseFromList')}
           onPress={() => setIsListOpen(true)}
         />
-        {value.map(area => (
+        {/* Latest first, so that the name of the tapped area is in view. */}
+        {[...value].reverse().map(area => (
           <Chip
             key={area}
             selected

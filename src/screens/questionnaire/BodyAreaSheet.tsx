@@ -64,7 +64,12 @@ type Props = Pick<SheetProps, 'visible' | 'onClose'> & {
 export function BodyAreaSheet({selectedAreas, onToggle, ...sheetProps}: Props) {
   const {t} = useTranslation();
   return (
-    <Sheet {...sheetProps} title={t('questionnaire.questions.bodyAreas')}>
+    <Sheet
+      {...sheetProps}
+      title={t('questionnaire.questions.bodyAreas')}
+      footer={
+        <Button label={t('questionnaire.done')} onPress={sheetProps.onClose} />
+      }>
       {AREA_GROUPS.map(({name, areas}) => (
         <View key={name}>
           <AppText bold role="heading" variant="secondary" color="textMuted">
@@ -83,7 +88,6 @@ export function BodyAreaSheet({selectedAreas, onToggle, ...sheetProps}: Props) {
           </Row>
         </View>
       ))}
-      <Button label={t('questionnaire.done')} onPress={sheetProps.onClose} />
     </Sheet>
   );
 }

@@ -64,6 +64,7 @@ export function PreviousAnswersOffer({questionnaire, form}: Props) {
             />
           ))}
         </View>
+        {/* Not in the footer: the patient must scroll past every safety answer to accept them. */}
         <Button
           label={t('questionnaire.previous.use')}
           onPress={applyAnswers}

@@ -38,6 +38,7 @@ export function QuestionField({question, form, timeZone}: Props) {
           value={values[question.name] ?? ''}
           placeholder={t(`questionnaire.examples.${question.name}`)}
           multiline={question.multiline}
+          returnKeyType={question.multiline ? 'default' : 'done'}
           characterLimit={question.multiline ? question.maxLength : undefined}
         />
       );

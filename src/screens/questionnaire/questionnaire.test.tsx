@@ -160,6 +160,17 @@ describe('body areas', () => {
     expect(screen.getByRole('checkbox', {name: expectedName})).toBeChecked();
   });
 
+  it('are named with the latest choice first', async () => {
+    await openBodyStep();
+    await pressButton('Choose from a list');
+
+    await pressControl('checkbox', 'Face');
+    await pressControl('checkbox', 'Chest');
+    await pressButton('Done');
+
+    expect(screen.getAllByRole('checkbox')[0]).toHaveAccessibleName('Chest');
+  });
+
   it('of the diagram are all in the list', async () => {
     const areas = new Set(
       Object.values(BODY_PATHS).flatMap(paths => paths.map(({area}) => area)),

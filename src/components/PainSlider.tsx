@@ -10,6 +10,9 @@ import {Touchable} from './Touchable';
 
 export const MAX_PAIN = 10;
 
+const SPOKEN_SCORES = Array.from({length: MAX_PAIN + 1}, (_, score) =>
+  String(score),
+);
 const SCALE_ENDS = [
   {score: 0, name: 'minimum'},
   {score: MAX_PAIN, name: 'maximum'},
@@ -31,13 +34,12 @@ type Props = {
   value: number | null;
   onChange(value: number): void;
   error?: string;
-  disabled?: boolean;
 };
 
-export function PainSlider({label, value, onChange, error, disabled}: Props) {
+export function PainSlider({label, value, onChange, error}: Props) {
   const {t} = useTranslation();
   const {colors} = useTheme();
-  const isActive = value !== null && !disabled;
+  const isActive = value !== null;
   const tintColor = isActive ? colors.primary : colors.inputBorder;
 
   return (
@@ -62,10 +64,12 @@ export function PainSlider({label, value, onChange, error, disabled}: Props) {
         tapToSeek
         // The native slider does not translate `aria-label`.
         accessibilityLabel={label}
+        // Without these two, a screen reader gives the score as a percentage.
+        accessibilityIncrements={SPOKEN_SCORES}
+        accessibilityUnits=" "
         maximumValue={MAX_PAIN}
         step={1}
         value={value ?? 0}
-        disabled={disabled}
         onValueChange={onChange}
         // Choosing 0 on an unset slider does not move the thumb, so it emits no change.
         onSlidingComplete={onChange}
@@ -78,7 +82,6 @@ export function PainSlider({label, value, onChange, error, disabled}: Props) {
         {SCALE_ENDS.map(({score, name}) => (
           <Touchable
             key={name}
-            disabled={disabled}
             onPress={() => onChange(score)}
             style={styles.scaleEnd}>
             <AppText variant="caption" color="textMuted">

@@ -87,10 +87,15 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps) {
           </GestureDetector>
           <ScrollView
             alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}>
+            contentContainerStyle={[
+              styles.content,
+              Boolean(footer) && styles.aboveFooter,
+            ]}>
             {children}
           </ScrollView>
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? (
+            <View style={[styles.content, styles.footer]}>{footer}</View>
+          ) : null}
         </Animated.View>
       </GestureHandlerRootView>
     </Modal>
@@ -117,4 +122,6 @@ const createStyles = ({colors}: Theme) =>
       backgroundColor: colors.border,
     },
     content: {gap: 12, paddingHorizontal: 20, paddingBottom: 16},
+    aboveFooter: {paddingBottom: 4},
+    footer: {paddingTop: 12},
   });

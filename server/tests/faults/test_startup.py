@@ -47,10 +47,11 @@ async def test_unmigrated_database_names_the_command(read_failure, deployment, a
     assert "python -m haribiyori migrate" in line
 
 
-async def test_unusable_media_directory_is_named(read_failure, tmp_path):
+@pytest.mark.parametrize("arguments", [API, WORKER], ids=" ".join)
+async def test_unusable_media_directory_is_named(read_failure, tmp_path, arguments):
     regular_file = tmp_path / "file"
     regular_file.touch()
 
-    line = await read_failure(WORKER, MEDIA_STORE_URL=(regular_file / "media").as_uri())
+    line = await read_failure(arguments, MEDIA_STORE_URL=(regular_file / "media").as_uri())
 
     assert "MEDIA_STORE_URL" in line

@@ -17,10 +17,16 @@ from haribiyori.routes import register_routes
 from haribiyori.settings import get_settings
 from haribiyori.startup import check_database_connection, check_media_store, exit_on_operator_error
 
+# Migrations, jobs and operator commands have no such limit.
+QUERY_TIMEOUT_SECONDS = 10
+
 
 @asynccontextmanager
 async def lifespan(app: FastAPI) -> AsyncIterator[None]:
-    async with open_resources() as resources, serve_sockets(app, resources):
+    async with (
+        open_resources(query_timeout_seconds=QUERY_TIMEOUT_SECONDS) as resources,
+        serve_sockets(app, resources),
+    ):
         app.state.resources = resources
         yield
 

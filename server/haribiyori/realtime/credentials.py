@@ -20,7 +20,6 @@ from haribiyori.hashing import hash_token
 from haribiyori.resources import Resources
 
 CHECK_INTERVAL_SECONDS = 1
-QUERY_TIMEOUT_SECONDS = 5
 
 logger = structlog.get_logger()
 
@@ -53,7 +52,7 @@ async def fetch_valid_lookup_keys(
             Clinic.api_key_hash == any_(literal(key_hashes, ARRAY(Text)))
         ),
     )
-    async with asyncio.timeout(QUERY_TIMEOUT_SECONDS), resources.open_transaction() as session:
+    async with resources.open_transaction() as session:
         return set(await session.scalars(statement))
 
 

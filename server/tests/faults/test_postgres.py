@@ -2,7 +2,8 @@ import asyncio
 
 import pytest
 
-from tests.support.clients import read_error
+from tests.support.clients import read_error, read_json
+from tests.support.processes import STARTUP_TIMEOUT_SECONDS, assert_success, run_module, wait_until
 
 UNAVAILABLE = (503, "service_unavailable")
 
@@ -48,6 +49,36 @@ async def test_stalled_database_fails_readiness(deployment, client):
         response = await client.get("/health/ready")
 
     assert read_error(response) == UNAVAILABLE
+
+
+@pytest.mark.parametrize("path", ["/clinics", "/bookings"])
+async def test_stalled_database_gives_503(deployment, patient, path):
+    read_json(await patient.get(path))
+
+    async with deployment.postgres.keep_stalled():
+        response = await patient.get(path)
+
+    assert read_error(response) == UNAVAILABLE
+
+
+async def test_booking_that_timed_out_holds_no_slot(
+    deployment, patient, other_patient, clinic, slot
+):
+    async with deployment.postgres.keep_table_locked("clinic_event"):
+        await patient.book_slot(slot, clinic.menu)
+
+    assert (await other_patient.book_slot(slot, clinic.menu)).status_code == 201
+
+
+async def test_command_outlasts_query_timeout_of_requests(deployment, client):
+    arguments = ("haribiyori", "create-clinic", "--name=Clinic")
+
+    async with deployment.postgres.keep_table_locked("clinic"):
+        command = asyncio.create_task(run_module(deployment.environment, *arguments))
+        await wait_until(deployment.postgres.list_blocked_backends, STARTUP_TIMEOUT_SECONDS)
+        await client.get("/clinics")
+
+    assert_success(await command)
 
 
 async def test_first_request_after_restart_succeeds(deployment, patient):

@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from haribiyori.body_limit import BodyLimitMiddleware
+from haribiyori.cache_control import NoStoreMiddleware
 from haribiyori.error_handlers import register_error_handlers
 from haribiyori.logs import configure_logging
 from haribiyori.openapi import HaribiyoriApi
@@ -56,6 +57,7 @@ def create_app() -> FastAPI:
 
     app = create_api()
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(NoStoreMiddleware)
     if cors_origins := settings.cors_origins:
         app.add_middleware(
             CORSMiddleware, allow_origins=cors_origins, allow_methods=["*"], allow_headers=["*"]

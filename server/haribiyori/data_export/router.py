@@ -30,8 +30,5 @@ async def export_user_data(resources: AppResources, user: CurrentUser) -> Stream
     return StreamingResponse(
         stream_archive(entries),
         media_type=ZIP_MEDIA_TYPE,
-        headers={
-            "Content-Disposition": 'attachment; filename="haribiyori-data.zip"',
-            "Cache-Control": "no-store",
-        },
+        headers={"Content-Disposition": 'attachment; filename="haribiyori-data.zip"'},
     )

@@ -24,7 +24,7 @@ async def put_profile(session: Session, clinic: CurrentClinic, request: ProfileW
     return ClinicRead.model_validate(updated_clinic)
 
 
-@router.put("/menus/{externalId}")
+@router.put("/menus/{externalId:path}")
 async def put_menu(
     session: Session, clinic: CurrentClinic, external_id: ExternalId, request: MenuWrite
 ) -> MenuRead:
@@ -34,12 +34,12 @@ async def put_menu(
     return MenuRead.model_validate(menu)
 
 
-@router.delete("/menus/{externalId}", status_code=204)
+@router.delete("/menus/{externalId:path}", status_code=204)
 async def archive_menu(session: Session, clinic: CurrentClinic, external_id: ExternalId) -> None:
     await publishing.archive_menu(session, clinic_id=clinic.id, external_id=external_id)
 
 
-@router.put("/staff/{externalId}")
+@router.put("/staff/{externalId:path}")
 async def put_staff(
     session: Session, clinic: CurrentClinic, external_id: ExternalId, request: StaffWrite
 ) -> StaffRead:
@@ -50,7 +50,7 @@ async def put_staff(
 
 
 @router.delete(
-    "/staff/{externalId}", status_code=204, responses=describe_errors(StaffHasBookingsError)
+    "/staff/{externalId:path}", status_code=204, responses=describe_errors(StaffHasBookingsError)
 )
 async def archive_staff(session: Session, clinic: CurrentClinic, external_id: ExternalId) -> None:
     """Also withdraws the practitioner's open slots and photo."""

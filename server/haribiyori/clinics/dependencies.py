@@ -22,4 +22,5 @@ async def get_current_clinic(session: Session, credentials: ApiKeyCredentials) -
 
 
 CurrentClinic = Annotated[Clinic, Depends(get_current_clinic)]
+# Routes declare it as `{externalId:path}`, because a records system's id may hold a slash.
 ExternalId = Annotated[Label, Path(alias="externalId")]

@@ -16,7 +16,7 @@ async def list_clinic_coupons(
     return await publishing.list_coupons(session, clinic_id=clinic.id, page=page)
 
 
-@router.get("/{externalId}")
+@router.get("/{externalId:path}")
 async def get_clinic_coupon(
     session: Session, clinic: CurrentClinic, external_id: ExternalId
 ) -> ClinicCouponRead:
@@ -24,7 +24,7 @@ async def get_clinic_coupon(
     return ClinicCouponRead.model_validate(coupon)
 
 
-@router.put("/{externalId}")
+@router.put("/{externalId:path}")
 async def put_coupon(
     session: Session, clinic: CurrentClinic, external_id: ExternalId, request: CouponWrite
 ) -> ClinicCouponRead:
@@ -34,7 +34,7 @@ async def put_coupon(
     return ClinicCouponRead.model_validate(coupon)
 
 
-@router.delete("/{externalId}", status_code=204)
+@router.delete("/{externalId:path}", status_code=204)
 async def archive_coupon(session: Session, clinic: CurrentClinic, external_id: ExternalId) -> None:
     """Bookings that already use the coupon keep their discount."""
     await publishing.archive_coupon(session, clinic_id=clinic.id, external_id=external_id)

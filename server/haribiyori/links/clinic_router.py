@@ -18,7 +18,7 @@ async def list_clinic_links(
     return await queries.list_clinic_links(session, clinic_id=clinic.id, query=query)
 
 
-@router.put("/{externalId}")
+@router.put("/{externalId:path}")
 async def put_link(
     session: Session, clinic: CurrentClinic, external_id: ExternalId, request: LinkWrite
 ) -> ClinicLinkRead:
@@ -29,7 +29,7 @@ async def put_link(
     return ClinicLinkRead.model_validate(link)
 
 
-@router.delete("/{externalId}", status_code=204)
+@router.delete("/{externalId:path}", status_code=204)
 async def delete_link(session: Session, clinic: CurrentClinic, external_id: ExternalId) -> None:
     """Hides the chart's records from the patient. The clinic keeps them."""
     await service.delete_link(session, clinic_id=clinic.id, external_id=external_id)

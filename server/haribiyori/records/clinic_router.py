@@ -19,7 +19,7 @@ async def list_clinic_records(
     return await queries.list_clinic_records(session, clinic_id=clinic.id, query=query)
 
 
-@router.get("/{externalId}")
+@router.get("/{externalId:path}")
 async def get_clinic_record(
     session: Session, clinic: CurrentClinic, external_id: ExternalId
 ) -> ClinicRecordRead:
@@ -27,7 +27,7 @@ async def get_clinic_record(
     return ClinicRecordRead.model_validate(record)
 
 
-@router.put("/{externalId}")
+@router.put("/{externalId:path}")
 async def put_record(
     session: Session, clinic: CurrentClinic, external_id: ExternalId, request: RecordWrite
 ) -> ClinicRecordRead:
@@ -37,6 +37,6 @@ async def put_record(
     return ClinicRecordRead.model_validate(record)
 
 
-@router.delete("/{externalId}", status_code=204)
+@router.delete("/{externalId:path}", status_code=204)
 async def delete_record(session: Session, clinic: CurrentClinic, external_id: ExternalId) -> None:
     await service.delete_record(session, clinic_id=clinic.id, external_id=external_id)

@@ -27,6 +27,8 @@ async def list_clinic_slots(
     return await publishing.list_slots(session, clinic_id=clinic.id, page=page)
 
 
-@router.delete("/slots/{externalId}", status_code=204, responses=describe_errors(SlotTakenError))
+@router.delete(
+    "/slots/{externalId:path}", status_code=204, responses=describe_errors(SlotTakenError)
+)
 async def withdraw_slot(session: Session, clinic: CurrentClinic, external_id: ExternalId) -> None:
     await publishing.withdraw_slot(session, clinic_id=clinic.id, external_id=external_id)

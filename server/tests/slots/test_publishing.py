@@ -83,3 +83,11 @@ async def test_job_deletes_only_past_slots(clinic, slot, run_transaction, time_m
     await run_transaction(delete_past_slots)
 
     assert read_items(await clinic.get("/slots")) == [future_slot]
+
+
+async def test_slot_with_slash_in_external_id_can_be_withdrawn(clinic):
+    await clinic.put_slot("10:00", externalId="2027/01/09")
+
+    await clinic.delete("/slots/2027%2F01%2F09")
+
+    assert await clinic.list_slot_states() == []

@@ -7,8 +7,9 @@ from pydantic import AfterValidator, Field, model_validator
 
 from haribiyori.accounts.models import Sex
 from haribiyori.clinics.models import DEFAULT_TIME_ZONE, Specialty
+from haribiyori.media.urls import parse_media_url
 from haribiyori.pagination import PageParameters
-from haribiyori.schemas import Label, Minutes, Schema, Text, Yen
+from haribiyori.schemas import Label, Minutes, Schema, StrictSchema, Text, Yen
 
 # PostgreSQL reads a name without a region, such as CET, as a fixed offset.
 TIME_ZONE_NAMES = {name for name in available_timezones() if "/" in name} | {"UTC"}
@@ -24,6 +25,15 @@ TimeZoneName = Annotated[Label, AfterValidator(validate_time_zone)]
 Latitude = Annotated[float, Field(ge=-90, le=90)]
 Longitude = Annotated[float, Field(ge=-180, le=180)]
 WallTime = Annotated[str, Field(pattern=r"^(([01][0-9]|2[0-3]):[0-5][0-9]|24:00)$")]
+IgnoredField = Annotated[object, Field(exclude=True, description="Ignored.")]
+
+
+class ResourceWrite(StrictSchema):
+    """A body may repeat the ids of its resource. The path and the API key decide them."""
+
+    id: IgnoredField = None
+    clinic_id: IgnoredField = None
+    external_id: IgnoredField = None
 
 
 class OpeningPeriod(Schema):
@@ -40,7 +50,7 @@ class OpeningPeriod(Schema):
 OpeningPeriods = Annotated[list[OpeningPeriod], Field(max_length=4)]
 
 
-class OpeningHours(Schema):
+class OpeningHours(StrictSchema):
     """Wall times in the clinic's zone. The clinic is closed on a day without periods."""
 
     mon: OpeningPeriods = Field(default=[])
@@ -52,7 +62,7 @@ class OpeningHours(Schema):
     sun: OpeningPeriods = Field(default=[])
 
 
-class ProfileWrite(Schema):
+class ProfileWrite(ResourceWrite):
     name: Label
     area: Label
     address: Text = Field(min_length=1, max_length=200)
@@ -80,13 +90,25 @@ class MenuRead(Schema):
     price_yen: int
 
 
-class StaffWrite(Schema):
+class StaffWrite(ResourceWrite):
     name: Label
     sex: Sex
     years: int = Field(ge=0, le=80)
     specialties: list[Label] = Field(default=[], max_length=20)
     bio: Text = Field(default="", max_length=2000)
     photo_id: UUID | None = None
+    photo_url: str | None = Field(
+        default=None,
+        exclude=True,
+        description="The `url` of an upload, in place of `photoId`. Any other URL gives no photo.",
+    )
+    thumbnail_url: IgnoredField = None
+
+    @model_validator(mode="after")
+    def resolve_photo_url(self) -> Self:
+        if self.photo_url and self.photo_id is None:
+            self.photo_id = parse_media_url(self.photo_url)
+        return self
 
 
 class StaffSummary(Schema):

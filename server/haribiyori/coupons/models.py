@@ -10,7 +10,7 @@ from haribiyori.clinics.models import Clinic, ClinicResource
 class Coupon(ClinicResource):
     """A discount for one patient, or, without `user_id`, once for each patient.
 
-    Use is not stored here: a coupon is used while a booking that is not cancelled refers to it.
+    In the app, a coupon is used while a booking that is not cancelled refers to it.
     """
 
     __tablename__ = "coupon"
@@ -26,6 +26,7 @@ class Coupon(ClinicResource):
     discount_yen: Mapped[int | None]
     discount_pct: Mapped[int | None]
     valid_until: Mapped[datetime]
+    used_outside_app_at: Mapped[datetime | None]
     is_archived: Mapped[bool] = mapped_column(default=False)
     # Not a column: `publishing.select_issued_coupons` derives it.
     used_at: Mapped[datetime | None] = query_expression()

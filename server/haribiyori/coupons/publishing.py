@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import Select, exists, or_, select
+from sqlalchemy import Select, exists, func, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import with_expression
 
@@ -18,18 +18,19 @@ from haribiyori.links.models import Link
 from haribiyori.pagination import Page, PageParameters, fetch_page
 from haribiyori.realtime.changes import ResourceName, queue_resource_change
 
-SELECT_USED_AT = select(Booking.created_at).where(
+SELECT_BOOKED_AT = select(Booking.created_at).where(
     Booking.coupon_id == Coupon.id,
     Booking.user_id == Coupon.user_id,
     Booking.status != BookingStatus.CANCELLED,
 )
+USED_AT = func.coalesce(Coupon.used_outside_app_at, SELECT_BOOKED_AT.scalar_subquery())
 
 
 def select_issued_coupons(clinic_id: UUID) -> Select[Coupon]:
     return (
         select(Coupon)
         .where(Coupon.clinic_id == clinic_id, ~Coupon.is_archived)
-        .options(with_expression(Coupon.used_at, SELECT_USED_AT.scalar_subquery()))
+        .options(with_expression(Coupon.used_at, USED_AT))
         .execution_options(populate_existing=True)
     )
 
@@ -89,7 +90,11 @@ async def put_coupon(
         Coupon,
         clinic_id=clinic_id,
         external_id=external_id,
-        values={**request.model_dump(), "is_archived": False},
+        values={
+            **request.model_dump(exclude={"used_at"}),
+            "used_outside_app_at": request.used_at,
+            "is_archived": False,
+        },
     )
     notify_owner(session, coupon)
     return await get_coupon(session, clinic_id=clinic_id, external_id=external_id)

@@ -10,7 +10,9 @@ from haribiyori.coupons.models import Coupon
 
 
 def match_valid_coupon(used_at: datetime) -> ColumnElement[bool]:
-    return and_(Coupon.valid_until > used_at, ~Coupon.is_archived)
+    return and_(
+        Coupon.valid_until > used_at, Coupon.used_outside_app_at.is_(None), ~Coupon.is_archived
+    )
 
 
 def match_usable_coupon(

@@ -4,12 +4,12 @@ from uuid import UUID
 
 from pydantic import Field, model_validator
 
-from haribiyori.clinics.schemas import ClinicSummary
+from haribiyori.clinics.schemas import ClinicSummary, ResourceWrite
 from haribiyori.pagination import PageParameters
 from haribiyori.schemas import Label, Schema, Timestamp, Yen
 
 
-class CouponWrite(Schema):
+class CouponWrite(ResourceWrite):
     user_id: UUID | None = Field(
         default=None,
         description="A patient who has a booking, a link or a thread with the clinic. "
@@ -19,6 +19,9 @@ class CouponWrite(Schema):
     discount_yen: Yen | None = Field(default=None, gt=0)
     discount_pct: int | None = Field(default=None, ge=1, le=100)
     valid_until: Timestamp = Field(description="The visit must start before this time.")
+    used_at: Timestamp | None = Field(
+        default=None, description="Set when the coupon was used outside the app, which ends it."
+    )
 
     @model_validator(mode="after")
     def validate_discount(self) -> Self:
@@ -45,8 +48,8 @@ class CouponRead(CouponFields):
 class ClinicCouponRead(CouponFields):
     external_id: str
     used_at: datetime | None = Field(
-        description="When the booking that uses a personal coupon was made. "
-        "Null for a public coupon, whose uses are the bookings with its `couponId`."
+        description="As the clinic sent it, or when the booking that uses a personal coupon was "
+        "made. The uses of a public coupon are the bookings with its `couponId`."
     )
 
 

@@ -4,13 +4,13 @@ from uuid import UUID
 from pydantic import Field
 
 from haribiyori.accounts.schemas import BirthYear, Email, PatientSummary
-from haribiyori.clinics.schemas import ClinicSummary
+from haribiyori.clinics.schemas import ClinicSummary, ResourceWrite
 from haribiyori.links.models import LinkStatus
 from haribiyori.pagination import PageParameters
 from haribiyori.schemas import Schema
 
 
-class LinkWrite(Schema):
+class LinkWrite(ResourceWrite):
     email: Email
     birth_year: BirthYear
     progress_enabled: bool = False

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from haribiyori.clinics.schemas import ClinicSummary, StaffSummary
+from haribiyori.clinics.schemas import ClinicSummary, IgnoredField, ResourceWrite, StaffSummary
 from haribiyori.pagination import PageParameters
 from haribiyori.records.models import PhotoLabel
 from haribiyori.schemas import Label, PainScore, Schema, Text, Timestamp
@@ -19,9 +19,10 @@ class RecordPhotoRead(RecordPhotoWrite):
     thumbnail_url: str
 
 
-class RecordWrite(Schema):
+class RecordWrite(ResourceWrite):
     user_id: UUID = Field(description="The patient of an active link.")
     staff_external_id: Label
+    staff_id: IgnoredField = None
     date: Timestamp
     methods: list[Label] = Field(default=[], max_length=20)
     points: list[Label] = Field(default=[], max_length=100)

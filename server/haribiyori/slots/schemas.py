@@ -6,13 +6,13 @@ from uuid import UUID
 from pydantic import Field, field_validator
 
 from haribiyori.pagination import PageParameters
-from haribiyori.schemas import Label, Minutes, Schema, Timestamp
+from haribiyori.schemas import Label, Minutes, Schema, StrictSchema, Timestamp
 from haribiyori.slots.models import SlotState
 
 MAX_BATCH_SIZE = 5000
 
 
-class SlotWrite(Schema):
+class SlotWrite(StrictSchema):
     external_id: Label
     staff_external_id: Label | None = None
     start: Timestamp

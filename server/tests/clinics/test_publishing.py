@@ -65,3 +65,17 @@ async def test_photo_of_other_clinic_is_refused(clinic, other_clinic):
     response = await clinic.put("/profile", json=build_profile(photoIds=[photo["id"]]))
 
     assert read_invalid_fields(response) == ["photoIds"]
+
+
+async def test_url_of_upload_sets_practitioner_photo(clinic):
+    media = read_json(await clinic.upload_image())
+
+    staff = await clinic.put_staff(photoUrl=media["url"])
+
+    assert staff["photoUrl"] == media["url"]
+
+
+async def test_url_of_other_host_gives_no_practitioner_photo(clinic):
+    staff = await clinic.put_staff(photoUrl="https://example.com/staff.jpg")
+
+    assert staff["photoUrl"] is None

@@ -67,6 +67,14 @@ async def test_withdrawn_coupon_is_refused(patient, clinic, slot, coupon):
     assert read_error(response) == UNAVAILABLE
 
 
+async def test_coupon_used_outside_app_is_refused(patient, clinic, slot):
+    coupon = await put_coupon(clinic, usedAt="2026-12-01T10:00:00+09:00")
+
+    response = await patient.book_slot(slot, clinic.menu, couponId=coupon["id"])
+
+    assert read_error(response) == (409, "coupon_unavailable")
+
+
 async def test_used_coupon_is_refused(patient, clinic, later_slot, coupon, discounted_booking):
     response = await patient.book_slot(later_slot, clinic.menu, couponId=coupon["id"])
 

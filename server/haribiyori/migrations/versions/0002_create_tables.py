@@ -230,6 +230,7 @@ def upgrade() -> None:
         sa.Column("discount_yen", sa.Integer(), nullable=True),
         sa.Column("discount_pct", sa.Integer(), nullable=True),
         sa.Column("valid_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("used_outside_app_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("is_archived", sa.Boolean(), nullable=False),
         sa.Column("clinic_id", sa.Uuid(), nullable=False),
         sa.Column("external_id", sa.Text(), nullable=False),

@@ -7,6 +7,9 @@ from tests.support.coupons import put_coupon
 from tests.support.sample_data import create_sample_data
 
 ITEM_FIELDS_BY_PATH = {
+    "/bookings": (
+        "id userId clinicId staffId slotId menuId note couponId status createdAt updatedAt"
+    ),
     "/questionnaires": "id bookingId userId purpose answers pain bodyAreas sentAt",
     "/links": "userId clinicId linkedAt progressEnabled progressIntervalDays",
     "/records": (
@@ -17,6 +20,7 @@ ITEM_FIELDS_BY_PATH = {
     "/coupons": "id clinicId userId title discountYen discountPct validUntil usedAt",
 }
 USER_FIELDS = "id email displayName birthYear sex createdAt deletionRequestedAt"
+SLOT_FIELDS = "id clinicId staffId start minutes state"
 
 
 def list_missing_fields(resource, field_names):
@@ -35,3 +39,7 @@ async def test_list_item_has_its_fields(verified_patient, clinic, path):
 
 async def test_user_has_its_fields(patient):
     assert list_missing_fields(read_json(await patient.get("/me")), USER_FIELDS) == []
+
+
+def test_published_slot_has_its_fields(slot):
+    assert list_missing_fields(slot, SLOT_FIELDS) == []

@@ -46,6 +46,7 @@ class BookingListParameters(PageParameters):
 class BookingFields(Schema):
     id: UUID
     visit_id: UUID = Field(description="Stays the same when the booking is changed.")
+    user_id: UUID
     clinic_id: UUID
     staff_id: UUID | None
     staff: StaffSummary | None

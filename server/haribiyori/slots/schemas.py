@@ -34,6 +34,7 @@ class SlotBatch(Schema):
 class SlotRead(Schema):
     id: UUID
     external_id: str
+    clinic_id: UUID
     staff_id: UUID | None
     start: datetime
     minutes: int

@@ -43,6 +43,7 @@ SELECT_ACTIVE_ENTRIES = (
         WaitlistEntry.date >= CLINIC_TODAY,
         Clinic.is_listed,
         ~Menu.is_archived,
+        ~WaitlistEntry.staff.has(is_archived=True),
         ~HAS_BOOKED_SINCE_JOINING,
     )
     .options(

@@ -78,7 +78,7 @@ async def create_entry(
     )
     row = result.one_or_none()
     if row is None:
-        # The day ended, or the menu or clinic was withdrawn, after `validate_request`.
+        # The day ended, or a part of the request was withdrawn, after `validate_request`.
         raise NotFoundError("WaitlistEntry", entry.id)
     _, entry.offered_starts = row
     return entry

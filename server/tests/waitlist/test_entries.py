@@ -116,3 +116,11 @@ async def test_entry_ends_with_its_menu(patient, clinic, entry):
     await clinic.delete("/menus/menu-1")
 
     assert await list_entries(patient) == []
+
+
+async def test_entry_ends_with_its_practitioner(patient, clinic, join_waitlist):
+    read_json(await join_waitlist(staffId=clinic.staff["id"]))
+
+    await clinic.delete("/staff/staff-1")
+
+    assert await list_entries(patient) == []

@@ -141,7 +141,9 @@ async def create_booking(
     replaced_booking_id: UUID | None = None,
 ) -> Booking:
     user = await lock_active_user(session, user_id)
-    request_hash = compute_keyed_hash(replaced_booking_id, request.model_dump_json())
+    request_hash = compute_keyed_hash(
+        replaced_booking_id, request.model_dump_json(exclude_unset=True)
+    )
     repeated_booking = await find_repeated_booking(
         session, user_id=user_id, idempotency_key=idempotency_key, request_hash=request_hash
     )

@@ -61,6 +61,18 @@ async def test_retried_change_returns_same_booking(patient, clinic, confirmed_bo
     assert read_json(response) == read_json(lost_response)
 
 
+async def test_null_coupon_is_another_body_than_omitted_coupon(
+    patient, clinic, confirmed_booking, later_slot
+):
+    arguments = (confirmed_booking, later_slot, clinic.menu)
+    key = uuid4()
+    await patient.change_booking(*arguments, idempotency_key=key)
+
+    response = await patient.change_booking(*arguments, idempotency_key=key, couponId=None)
+
+    assert read_error(response) == (409, "idempotency_key_reused")
+
+
 async def test_cancelled_booking_cannot_be_changed(patient, clinic, confirmed_booking, later_slot):
     await patient.cancel_booking(confirmed_booking)
 

@@ -7,21 +7,16 @@ slower than the validation itself.
 from typing import Any, TypeVar
 
 from fastapi import Request
-from fastapi.exceptions import RequestValidationError
 from fastapi.openapi.constants import REF_TEMPLATE
-from pydantic import ValidationError
 
 from haribiyori.schemas import Schema
+from haribiyori.validation import parse_input
 
 Parameters = TypeVar("Parameters", bound=Schema)
 
 
 def parse_query_string(request: Request, schema: type[Parameters]) -> Parameters:
-    try:
-        return schema.model_validate(dict(request.query_params.items()))
-    except ValidationError as error:
-        issues = [{**issue, "loc": ("query", *issue["loc"])} for issue in error.errors()]
-        raise RequestValidationError(issues) from error
+    return parse_input(schema, dict(request.query_params.items()), source="query")
 
 
 def describe_query_string(schema: type[Schema]) -> list[dict[str, Any]]:

@@ -9,10 +9,11 @@ import {
   sendText,
   stallResponse,
 } from '../testing/chatSteps';
+import {buildCredentials} from '../testing/factories';
 import {fakeServer} from '../testing/fakeServer';
 import {fakeSocketServer} from '../testing/fakeSocket';
 import {FakeThread, SEND_MESSAGE_ROUTE} from '../testing/FakeThread';
-import {pressButton, restartApp} from '../testing/renderApp';
+import {fillField, pressButton, restartApp} from '../testing/renderApp';
 
 let thread;
 let device;
@@ -102,6 +103,21 @@ describe('delivery', () => {
       expect(thread.messages).toMatchObject([{text: 'Hello'}]),
     );
   });
+});
+
+it('resumes a message at the sign-in that follows an expired one', async () => {
+  thread.failSends();
+  fakeServer.setError(SEND_MESSAGE_ROUTE, 401, 'unauthorized');
+  fakeServer.setError('POST /auth/refresh', 401, 'unauthorized');
+  fakeServer.setResponse('POST /auth/login', buildCredentials());
+  await sendText('Hello');
+  await fillField('E-mail', 'patient@example.com');
+  await fillField('Password', 'correct-password');
+  thread.acceptSends();
+
+  await pressButton('Sign in');
+
+  await waitFor(() => expect(thread.messages).toMatchObject([{text: 'Hello'}]));
 });
 
 describe('failed message', () => {

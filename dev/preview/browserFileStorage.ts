@@ -52,7 +52,7 @@ export const browserFileStorage: FileStorage = {
     }
     return response.status;
   },
-  async copyFile(sourceUri, path) {
+  async moveFile(sourceUri, path) {
     await writeFile(path, await fetch(sourceUri));
   },
   async listFileNames(directory) {

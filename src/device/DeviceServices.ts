@@ -37,7 +37,8 @@ export type FileStorage = {
     headers: Record<string, string>;
     path: string;
   }): Promise<number>;
-  copyFile(sourceUri: string, path: string): Promise<void>;
+  /** Takes over a temporary file, such as a picked photo. */
+  moveFile(sourceUri: string, path: string): Promise<void>;
   listFileNames(directory: string): Promise<string[]>;
   /** Deletes a file, or a directory with its content. A missing path is not an error. */
   deletePath(path: string): Promise<void>;

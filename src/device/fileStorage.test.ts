@@ -128,13 +128,20 @@ describe('downloadFile', () => {
   });
 });
 
-it('copies a file from a percent-encoded URI', async () => {
-  const sourcePath = `${fakeBlobUtil.fs.dirs.CacheDir}/写真 1.jpg`;
-  writeFileSync(sourcePath, 'picked');
+describe('moveFile', () => {
+  beforeEach(async () => {
+    const sourcePath = `${fakeBlobUtil.fs.dirs.CacheDir}/写真 1.jpg`;
+    writeFileSync(sourcePath, 'picked');
+    await fileStorage.moveFile(pathToFileURL(sourcePath).href, PATH);
+  });
 
-  await fileStorage.copyFile(pathToFileURL(sourcePath).href, PATH);
+  it('stores the file of a percent-encoded URI', async () => {
+    expect(await readStoredFile()).toBe('picked');
+  });
 
-  expect(await readStoredFile()).toBe('picked');
+  it('leaves no copy that would outlive sign-out', () => {
+    expect(readdirSync(fakeBlobUtil.fs.dirs.CacheDir)).toEqual([]);
+  });
 });
 
 it('deletes a directory with its files', async () => {

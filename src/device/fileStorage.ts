@@ -20,10 +20,6 @@ function getFileUri(path: string): string {
   return FILE_SCHEME + encodeURI(getAbsolutePath(path));
 }
 
-function createTemporaryPath(): string {
-  return `${fs.dirs.CacheDir}/${createUuid()}.partial`;
-}
-
 async function deleteIfExists(absolutePath: string): Promise<void> {
   if (await fs.exists(absolutePath)) {
     await fs.unlink(absolutePath);
@@ -53,7 +49,7 @@ export const fileStorage: FileStorage = {
   },
 
   async downloadFile({url, headers, path}) {
-    const temporaryPath = createTemporaryPath();
+    const temporaryPath = `${fs.dirs.CacheDir}/${createUuid()}.partial`;
     const download = BlobUtil.config({path: temporaryPath}).fetch(
       'GET',
       url,
@@ -73,16 +69,8 @@ export const fileStorage: FileStorage = {
     }
   },
 
-  async copyFile(sourceUri, path) {
-    const temporaryPath = createTemporaryPath();
-    try {
-      // On iOS `cp` takes a path, not a URI.
-      await fs.cp(decodeURI(sourceUri.replace(FILE_SCHEME, '')), temporaryPath);
-      await commitFile(temporaryPath, path);
-    } finally {
-      await deleteIfExists(temporaryPath);
-    }
-  },
+  moveFile: (sourceUri, path) =>
+    commitFile(decodeURI(sourceUri.replace(FILE_SCHEME, '')), path),
 
   async listFileNames(directory) {
     const absolutePath = getAbsolutePath(directory);

@@ -1,4 +1,4 @@
-import {constants, existsSync, mkdtempSync} from 'node:fs';
+import {existsSync, mkdtempSync} from 'node:fs';
 import * as nodeFs from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -16,8 +16,6 @@ export const fakeBlobUtil = {
     exists: async path => existsSync(path),
     ls: path => nodeFs.readdir(path),
     unlink: path => nodeFs.rm(path, {recursive: true}),
-    cp: (source, target) =>
-      nodeFs.copyFile(source, target, constants.COPYFILE_EXCL),
     async mkdir(path) {
       if (!(await nodeFs.mkdir(path, {recursive: true}))) {
         requireAbsentPath(path);

@@ -22,7 +22,7 @@ function createFakeFileStorage() {
       paths.add(path);
       return 200;
     }),
-    copyFile: jest.fn(async (_sourceUri, path) => {
+    moveFile: jest.fn(async (_sourceUri, path) => {
       paths.add(path);
     }),
     listFileNames: async directory =>

@@ -29,9 +29,9 @@ export function usePhotoDraft(clinicId: string) {
   }
 
   async function savePhoto({uri, mimeType, width, height}: PickedPhoto) {
-    // The system deletes the picker's temporary file at any time.
+    // The system may delete the picker's temporary file at any time, and sign-out would not.
     const path = account.files.getDraftPath(`chat/${createUuid()}`);
-    await files.copyFile(uri, path);
+    await files.moveFile(uri, path);
     deletePhoto();
     saveDraft({path, mimeType, width, height});
   }

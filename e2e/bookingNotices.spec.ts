@@ -33,6 +33,21 @@ for (const {sendDecision, expectedStatus} of [
   });
 }
 
+test('a declined booking leaves a notice in the upcoming list', async ({
+  phone,
+  patient,
+  clinic,
+  booking,
+}) => {
+  await phone.launchSignedIn(patient);
+  await phone.openTab('Bookings');
+  await expect(phone.getText('Requested')).toBeVisible();
+
+  await declineBooking({client: clinic.client, path: {id: booking.id}});
+
+  await expect(phone.getButton(/could not take your booking/)).toBeVisible();
+});
+
 test("a confirmation is mailed in the patient's language", async ({
   stack,
   clinic,

@@ -30,6 +30,24 @@ const test = base.extend({
         phone.getButton(t('common.tryAgain')),
       );
     }),
+
+  /** The same for a screen that opens from the cache, which only a 404 empties. */
+  captureCachedFallbacks: ({phone, page, t, captureScreen}, provideFixture) =>
+    provideFixture(async (name, url, openButton) => {
+      const retryButton = phone.getButton(t('common.tryAgain'));
+      await openButton.waitFor();
+      await page.route(url, route =>
+        route.fulfill({status: 404, json: {code: 'not_found'}}),
+      );
+      await openButton.click();
+      await captureScreen(`${name}-error`, retryButton);
+      await stallRequests(page, url);
+      await retryButton.click();
+      await captureScreen(
+        `${name}-loading`,
+        phone.getControl('progressbar', t('common.loading')),
+      );
+    }),
 });
 
 test('clinic fallbacks', async ({
@@ -52,6 +70,37 @@ test('picker fallbacks', async ({
     await phone.openClinic(clinic.name);
     await phone.getButton(t('clinic.book')).click();
   });
+});
+
+test('staff fallbacks', async ({
+  phone,
+  patient,
+  demoClinics: [clinic],
+  captureCachedFallbacks,
+}) => {
+  await phone.launchSignedIn(patient);
+  await phone.openClinic(clinic.name);
+  await captureCachedFallbacks(
+    'staff',
+    new RegExp(`/clinics/${clinic.id}$`),
+    phone.getButton(new RegExp(clinic.staff[0].name)),
+  );
+});
+
+test('booking detail fallbacks', async ({
+  phone,
+  patient,
+  booking,
+  t,
+  captureCachedFallbacks,
+}) => {
+  await phone.launchSignedIn(patient);
+  await phone.openTab(t('common.tabs.Bookings'));
+  await captureCachedFallbacks(
+    'booking-detail',
+    new RegExp(`/bookings/${booking.id}$`),
+    phone.getButton(new RegExp(booking.menuName)),
+  );
 });
 
 test('bookings fallbacks', async ({phone, t, captureFallbacks}) => {

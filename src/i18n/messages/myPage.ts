@@ -4,9 +4,6 @@ export const en = {
   guestTitle: 'Your care in one place',
   guestMessage:
     'Sign in to book visits, receive coupons, save favourite clinics and follow your treatment.',
-  coupons: 'Coupons',
-  favorites: 'Favourite clinics',
-  notifications: 'Notifications',
   on: 'On',
   off: 'Off',
   language: 'Language',
@@ -98,9 +95,6 @@ export const ja: Japanese<typeof en> = {
   guestTitle: '通院のことを、ひとまとめに',
   guestMessage:
     'ログインすると、ご予約やクーポン、お気に入り、施術記録をご利用いただけます。',
-  coupons: 'クーポン',
-  favorites: 'お気に入りの鍼灸院',
-  notifications: '通知',
   on: 'オン',
   off: 'オフ',
   language: '言語',

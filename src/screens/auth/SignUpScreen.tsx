@@ -133,13 +133,15 @@ export function SignUpScreen() {
       <Sheet
         visible={isConsentVisible}
         title={t('auth.consent.title')}
-        onClose={() => setIsConsentVisible(false)}>
+        onClose={() => setIsConsentVisible(false)}
+        footer={
+          <Button
+            variant="secondary"
+            label={t('common.close')}
+            onPress={() => setIsConsentVisible(false)}
+          />
+        }>
         <ConsentText />
-        <Button
-          variant="secondary"
-          label={t('common.close')}
-          onPress={() => setIsConsentVisible(false)}
-        />
       </Sheet>
       <DiscardGuard isActive={form.isEdited && !signUp.isPending} />
     </Screen>

@@ -70,7 +70,15 @@ export function WaitlistOffer({choice, date}: Props) {
       <Sheet
         visible={isSheetOpen}
         title={t('waitlist.title')}
-        onClose={() => setIsSheetOpen(false)}>
+        onClose={() => setIsSheetOpen(false)}
+        footer={
+          <Button
+            requiresConnection
+            label={t('waitlist.join')}
+            isPending={joinWaitlist.isPending}
+            onPress={submitRequest}
+          />
+        }>
         <ListRow
           icon={CalendarDays}
           title={formatDate(date)}
@@ -79,12 +87,6 @@ export function WaitlistOffer({choice, date}: Props) {
         <AppText color="textMuted">
           {t(user?.isVerified ? 'waitlist.terms' : 'waitlist.termsWithoutMail')}
         </AppText>
-        <Button
-          requiresConnection
-          label={t('waitlist.join')}
-          isPending={joinWaitlist.isPending}
-          onPress={submitRequest}
-        />
       </Sheet>
     </>
   );

@@ -7,7 +7,6 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Locale} from '../../api/generated';
-import {AppText} from '../../components/AppText';
 import {ListRow} from '../../components/ListRow';
 import {OptionSheet, type Option} from '../../components/OptionSheet';
 import {Pill} from '../../components/Pill';
@@ -29,7 +28,7 @@ export function CouponsRow() {
   return (
     <ListRow
       icon={Ticket}
-      title={t('myPage.coupons')}
+      title={t('coupons.title')}
       trailing={coupons.length > 0 && <Pill label={String(coupons.length)} />}
       onPress={() => navigation.navigate('Coupons')}
     />
@@ -42,7 +41,7 @@ export function FavoritesRow() {
   return (
     <ListRow
       icon={Heart}
-      title={t('myPage.favorites')}
+      title={t('favorites.title')}
       onPress={() => navigation.navigate('FavoriteClinics')}
     />
   );
@@ -55,8 +54,8 @@ export function NotificationsRow() {
   return (
     <ListRow
       icon={Bell}
-      title={t('myPage.notifications')}
-      trailing={<RowValue text={t(isEnabled ? 'myPage.on' : 'myPage.off')} />}
+      title={t('reminders.settings.title')}
+      value={t(isEnabled ? 'myPage.on' : 'myPage.off')}
       onPress={() => navigation.navigate('NotificationSettings')}
     />
   );
@@ -70,7 +69,7 @@ export function LanguageRow() {
       <ListRow
         icon={Globe}
         title={t('myPage.language')}
-        trailing={<RowValue text={LANGUAGE_NAMES[getLanguage()]} />}
+        value={LANGUAGE_NAMES[getLanguage()]}
         onPress={() => setIsSheetOpen(true)}
       />
       <OptionSheet
@@ -94,13 +93,5 @@ export function PrivacyRow() {
       title={t('myPage.privacy.title')}
       onPress={() => navigation.navigate('Privacy')}
     />
-  );
-}
-
-function RowValue({text}: {text: string}) {
-  return (
-    <AppText variant="secondary" color="textMuted">
-      {text}
-    </AppText>
   );
 }

@@ -127,11 +127,7 @@ test('past bookings', async ({
   await declineBooking({client: stride.client, path: {id: declined.id}});
   await captureScreen(
     'bookings-declined',
-    phone.getButton(
-      new RegExp(
-        t('bookings.declined', {clinicName: stride.name, dateTime: '.+'}),
-      ),
-    ),
+    phone.getButton(new RegExp(t('bookings.declined'))),
   );
   await phone.getText(t('bookings.past')).click();
   await captureScreen(

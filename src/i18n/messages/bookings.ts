@@ -7,7 +7,7 @@ export const en = {
   weekday: '{{weekday}}',
   map: 'Map',
   bookAgain: 'Book again',
-  declined: '{{clinicName}} could not take your booking for {{dateTime}}',
+  declined: 'The clinic could not take your booking',
   questionnaireNotSent: 'Questionnaire not sent yet',
   addToCalendar: 'Add to calendar',
   calendarFailed: 'No calendar app could be opened',
@@ -72,8 +72,7 @@ export const ja: Japanese<typeof en> = {
   weekday: '({{weekday}})',
   map: '地図',
   bookAgain: 'もう一度予約する',
-  declined:
-    '{{dateTime}}のご予約は、{{clinicName}}の都合によりお受けできませんでした',
+  declined: 'ご予約をお受けできませんでした',
   questionnaireNotSent: '問診票が未送信です',
   addToCalendar: 'カレンダーに追加',
   calendarFailed: 'カレンダーアプリを開けませんでした',

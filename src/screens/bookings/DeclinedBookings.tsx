@@ -5,7 +5,7 @@ import type {BookingRead} from '../../api/generated';
 import {Notice} from '../../components/Notice';
 import {useBookingLists} from '../../hooks/bookings';
 import {useNow} from '../../hooks/useNow';
-import {formatDateTime} from '../../utils/format';
+import {formatDateTime, joinDetails} from '../../utils/format';
 
 function isRebooked(declined: BookingRead, upcoming: BookingRead[]): boolean {
   return upcoming.some(
@@ -33,10 +33,10 @@ export function DeclinedBookings() {
       key={id}
       tone="error"
       icon={CalendarX}
-      message={t('bookings.declined', {
-        clinicName: clinic.name,
-        dateTime: formatDateTime(start, clinic.timeZone),
-      })}
+      message={[
+        t('bookings.declined'),
+        joinDetails(formatDateTime(start, clinic.timeZone), clinic.name),
+      ].join('\n')}
       onPress={() => navigation.navigate('BookingDetail', {bookingId: id})}
     />
   ));

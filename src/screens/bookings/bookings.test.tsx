@@ -37,7 +37,7 @@ it('says who cancelled a booking', async () => {
 });
 
 describe('a booking that the clinic declined', () => {
-  const NOTICE = /^Test Clinic could not take your booking/;
+  const NOTICE = /^The clinic could not take your booking/;
   const declinedBooking = buildBooking({
     status: 'cancelled',
     cancelReason: 'clinic',

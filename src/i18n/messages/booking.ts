@@ -106,7 +106,7 @@ export const ja: Japanese<typeof en> = {
   },
   result: {
     confirmed: 'ご予約が確定しました',
-    requested: 'リクエストを送信しました',
+    requested: 'リクエストを送りました',
     answerByMail: '結果はメールでお知らせします。',
     answerInApp:
       '結果は「予約」タブでご確認ください。マイページでメールアドレスの確認を済ませると、メールでも届きます。',

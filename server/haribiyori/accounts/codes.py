@@ -4,6 +4,7 @@ import secrets
 from dataclasses import dataclass
 from datetime import timedelta
 
+from sqlalchemy import delete
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from haribiyori.accounts.errors import InvalidCodeError
@@ -30,7 +31,9 @@ async def send_code(
     """Mail a new code, which replaces the previous one of the same type."""
     code = f"{secrets.randbelow(1_000_000):06d}"
     lifetime = timedelta(minutes=CODE_LIFETIME_MINUTES)
-    await session.merge(
+    # An update of the previous row would fail when the cleanup job has just deleted it.
+    await session.execute(delete(MailedCode).filter_by(user_id=user.id, purpose=code_type.purpose))
+    session.add(
         MailedCode(
             user_id=user.id,
             purpose=code_type.purpose,

@@ -27,7 +27,13 @@ export function validateLength(text: string, max: number): ValidationMessage {
 }
 
 export function validateEmail(email: string): ValidationMessage {
-  const isValid = /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(normalizeEmail(email));
+  const address = normalizeEmail(email);
+  const [localPart = ''] = address.split('@');
+  // A Japanese keyboard types ー for a hyphen, which NFKC does not convert.
+  if (/[^ -~]/.test(localPart)) {
+    return i18n.t('auth.validation.emailWidth');
+  }
+  const isValid = /^[^\s@]+@[^\s@]+\.[^\s@]+$/.test(address);
   return isValid ? undefined : i18n.t('auth.validation.email');
 }
 

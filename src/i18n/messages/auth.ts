@@ -62,6 +62,7 @@ export const en = {
   },
   validation: {
     email: 'Enter an e-mail such as name@example.com.',
+    emailWidth: 'Use only half-width letters, digits and symbols.',
     password: 'Enter your password.',
     newPassword: 'Use 8 to 128 characters.',
     name: 'Enter your name.',
@@ -133,6 +134,7 @@ export const ja: Japanese<typeof en> = {
   },
   validation: {
     email: 'name@example.com の形式で入力してください。',
+    emailWidth: '半角の英数字と記号で入力してください。',
     password: 'パスワードを入力してください。',
     newPassword: '8〜128文字で入力してください。',
     name: 'お名前を入力してください。',

@@ -80,6 +80,14 @@ describe('sign-up', () => {
     });
   });
 
+  it('explains a long vowel mark typed for a hyphen', async () => {
+    await fillField('E-mail', 'hanaーy@example.com');
+
+    await pressButton('Sign up');
+
+    expect(screen.getByText(/^Use only half-width/)).toBeOnTheScreen();
+  });
+
   it('asks before Back discards the input', async () => {
     await pressButton('Back');
 

@@ -1,3 +1,5 @@
+const {version: runtimeVersion} = require('@babel/runtime/package.json');
+
 function readReleaseApiUrl() {
   const value = process.env.HARIBIYORI_API_URL ?? '';
   const url = URL.parse(value);
@@ -22,7 +24,10 @@ function inlineReleaseApiUrl({types}) {
 }
 
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  presets: [
+    // Without the version, Babel assumes 7.0 and copies its newer helpers into each module.
+    ['module:@react-native/babel-preset', {enableBabelRuntime: runtimeVersion}],
+  ],
   plugins: ['react-native-worklets/plugin'],
   env: {production: {plugins: [inlineReleaseApiUrl]}},
 };

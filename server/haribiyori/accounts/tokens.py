@@ -27,6 +27,7 @@ SELECT_SIGN_INS = (
     select(SignIn).join(SignIn.user).where(User.is_active).options(contains_eager(SignIn.user))
 )
 SELECT_SIGN_IN_BY_ID = SELECT_SIGN_INS.where(SignIn.id == bindparam("sign_in_id"))
+LOCK_SIGN_IN_USER = SELECT_SIGN_IN_BY_ID.with_for_update(of=User, key_share=True)
 
 
 class AccessTokenClaims(BaseModel):
@@ -62,9 +63,12 @@ def decode_access_token(access_token: str) -> AccessTokenClaims:
         raise UnauthorizedError("Access token is invalid or expired") from error
 
 
-async def authenticate_access_token(session: AsyncSession, access_token: str) -> SignIn:
+async def authenticate_access_token(
+    session: AsyncSession, access_token: str, *, lock_user: bool = False
+) -> SignIn:
     claims = decode_access_token(access_token)
-    sign_in = await session.scalar(SELECT_SIGN_IN_BY_ID, {"sign_in_id": claims.sign_in_id})
+    statement = LOCK_SIGN_IN_USER if lock_user else SELECT_SIGN_IN_BY_ID
+    sign_in = await session.scalar(statement, {"sign_in_id": claims.sign_in_id})
     if sign_in is None:
         raise UnauthorizedError("Access token is revoked")
     return sign_in

@@ -3,7 +3,7 @@ from uuid import UUID
 
 from fastapi import APIRouter, Header, Query
 
-from haribiyori.accounts.dependencies import CurrentUser
+from haribiyori.accounts.dependencies import CurrentUser, LockedUser
 from haribiyori.bookings import errors, queries, service, transitions
 from haribiyori.bookings.dependencies import PatientBooking
 from haribiyori.bookings.models import Booking
@@ -42,11 +42,11 @@ async def list_bookings(
 
 @router.post("", status_code=201, responses=describe_errors(*CREATE_ERRORS))
 async def create_booking(
-    session: Session, user: CurrentUser, idempotency_key: IdempotencyKey, request: BookingRequest
+    session: Session, user: LockedUser, idempotency_key: IdempotencyKey, request: BookingRequest
 ) -> BookingRead:
     """A repeated `Idempotency-Key` returns the booking that it created."""
     booking = await service.create_booking(
-        session, user_id=user.id, request=request, idempotency_key=idempotency_key
+        session, locked_user=user, request=request, idempotency_key=idempotency_key
     )
     return BookingRead.model_validate(booking)
 
@@ -61,7 +61,7 @@ async def get_booking(booking: PatientBooking) -> BookingRead:
 )
 async def change_booking(
     session: Session,
-    user: CurrentUser,
+    user: LockedUser,
     id: UUID,
     idempotency_key: IdempotencyKey,
     request: BookingRequest,
@@ -69,7 +69,7 @@ async def change_booking(
     """Cancels the booking and returns its replacement. On an error the booking stays."""
     booking = await service.create_booking(
         session,
-        user_id=user.id,
+        locked_user=user,
         request=request,
         idempotency_key=idempotency_key,
         replaced_booking_id=id,

@@ -7,7 +7,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import bindparam, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from haribiyori.accounts.locking import lock_active_user
+from haribiyori.accounts.models import User
 from haribiyori.bookings.allocation import (
     RequestedTime,
     choose_slots,
@@ -135,12 +135,12 @@ async def carry_over_visit(
 async def create_booking(
     session: AsyncSession,
     *,
-    user_id: UUID,
+    locked_user: User,
     request: BookingRequest,
     idempotency_key: UUID,
     replaced_booking_id: UUID | None = None,
 ) -> Booking:
-    user = await lock_active_user(session, user_id)
+    user_id = locked_user.id
     request_hash = compute_keyed_hash(
         replaced_booking_id, request.model_dump_json(exclude_unset=True)
     )
@@ -161,7 +161,7 @@ async def create_booking(
 
     booking = Booking(
         visit_id=uuid4(),
-        patient=user,
+        patient=locked_user,
         clinic=time.clinic,
         staff=await session.get(Staff, slots[0].staff_id) if slots[0].staff_id else None,
         questionnaire=replaced_booking.questionnaire if replaced_booking else None,

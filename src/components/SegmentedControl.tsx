@@ -3,7 +3,7 @@ import {radius, type Theme} from '../theme/tokens';
 import {useStyles} from '../theme/useTheme';
 import {AppText} from './AppText';
 import {Row} from './Layout';
-import {Touchable} from './Touchable';
+import {TAB_ROLE, Touchable} from './Touchable';
 
 type Props<Value> = {
   options: {value: Value; label: string}[];
@@ -33,7 +33,7 @@ export function SegmentedControl<Value>({
         return (
           <Touchable
             key={option.label}
-            role="tab"
+            role={TAB_ROLE}
             aria-selected={isSelected}
             hitSlop={{top: TRACK_PADDING, bottom: TRACK_PADDING}}
             onPress={() => onChange(option.value)}

@@ -1,10 +1,14 @@
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+
+/** iOS has no trait for a tab, so VoiceOver would not say that it can be pressed. */
+export const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;

@@ -57,7 +57,7 @@ it.each(['android', 'ios'])(
     await pressButton('Sign in');
 
     expect(
-      await screen.findByRole('tab', {name: 'Bookings'}),
+      await screen.findByRole('button', {name: 'Bookings'}),
     ).toBeOnTheScreen();
     await waitFor(() => expect(setGenericPassword).toHaveBeenCalled());
   },

@@ -1,4 +1,3 @@
-import {focusManager} from '@tanstack/react-query';
 import {act, screen, waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from '../testing/fakeDevice';
 import {fakeServer} from '../testing/fakeServer';
@@ -7,6 +6,7 @@ import {
   openScreen,
   renderApp,
   restartApp,
+  returnToForeground,
 } from '../testing/renderApp';
 import {buildRecord, buildRecordPhoto} from '../testing/treatmentFactories';
 
@@ -17,11 +17,6 @@ async function expectPhotoFiles({files}, expected) {
     const names = await files.listFileNames('accounts/user-1/cache/records');
     expect(names.sort()).toEqual(expected);
   });
-}
-
-async function returnToForeground() {
-  await act(async () => focusManager.setFocused(false));
-  await act(async () => focusManager.setFocused(true));
 }
 
 beforeEach(() => {

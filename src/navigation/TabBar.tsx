@@ -12,7 +12,7 @@ import {AppText} from '../components/AppText';
 import {BottomBar} from '../components/BottomBar';
 import {CountBadge} from '../components/CountBadge';
 import {Icon} from '../components/Icon';
-import {Touchable} from '../components/Touchable';
+import {TAB_ROLE, Touchable} from '../components/Touchable';
 import {radius, type Theme} from '../theme/tokens';
 import {useStyles} from '../theme/useTheme';
 import type {TabRoutes} from './routes';
@@ -40,7 +40,7 @@ function TabButton({name, isSelected, unreadCount, onPress}: TabProps) {
   const color = isSelected ? 'linkText' : 'textMuted';
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-selected={isSelected}
       aria-label={
         unreadCount

@@ -4,11 +4,11 @@ import {buildBooking, buildCredentials} from '../testing/factories';
 import {fakeServer} from '../testing/fakeServer';
 import {fakeSocketServer} from '../testing/fakeSocket';
 import {FakeThread} from '../testing/FakeThread';
-import {pressButton, pressControl, renderApp} from '../testing/renderApp';
+import {pressButton, renderApp} from '../testing/renderApp';
 
 async function renderBookings() {
   await renderApp();
-  await pressControl('tab', 'Bookings');
+  await pressButton('Bookings');
 }
 
 async function confirmBooking() {
@@ -45,7 +45,7 @@ it('fetches a reply that arrived while the socket was closed', async () => {
     buildCredentials({accessToken: 'access-2'}),
   );
   await renderApp();
-  await pressControl('tab', 'Chat');
+  await pressButton('Chat');
   await screen.findByText('No conversations yet');
 
   await fakeSocketServer.revokeToken();

@@ -12,7 +12,6 @@ import {
   disconnectNetwork,
   openScreen,
   pressButton,
-  pressControl,
   restartApp,
 } from '../testing/renderApp';
 import {MINUTE_MS} from '../utils/dates';
@@ -172,7 +171,7 @@ describe('the permission', () => {
       isGranted: false,
     });
 
-    await pressControl('tab', 'Bookings');
+    await pressButton('Bookings');
 
     expect(notifications.requestPermission).not.toHaveBeenCalled();
   });
@@ -224,7 +223,7 @@ describe('Bookings', () => {
     'without the permission shows the reminder %s, which opens %s',
     async (label, routeName) => {
       await renderAppWithReminders({...dueData, isGranted: false});
-      await pressControl('tab', 'Bookings');
+      await pressButton('Bookings');
 
       await pressButton(label);
 
@@ -235,7 +234,7 @@ describe('Bookings', () => {
   it('with the permission shows no reminder', async () => {
     await renderAppWithReminders(dueData);
 
-    await pressControl('tab', 'Bookings');
+    await pressButton('Bookings');
     await screen.findByRole('button', {name: /Shoulder care/});
 
     expect(screen.queryByLabelText('Reminders')).not.toBeOnTheScreen();

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import {onlineManager} from '@tanstack/react-query';
+import {focusManager, onlineManager} from '@tanstack/react-query';
 import {
   act,
   fireEvent,
@@ -52,6 +52,11 @@ export async function openScreen(name, params?) {
 export async function disconnectNetwork() {
   fakeServer.isReachable = false;
   await act(async () => onlineManager.setOnline(false));
+}
+
+export async function returnToForeground() {
+  await act(async () => focusManager.setFocused(false));
+  await act(async () => focusManager.setFocused(true));
 }
 
 export async function pressControl(role, name) {

@@ -29,11 +29,11 @@ describe('sign-in', () => {
   it('stays signed in after a restart', async () => {
     const device = await renderApp({user: null});
     await submitSignIn();
-    await screen.findByRole('tab', {name: 'Search'});
+    await screen.findByRole('button', {name: 'Search'});
 
     await restartApp(device);
 
-    expect(await screen.findByRole('tab', {name: 'Search'})).toBeSelected();
+    expect(await screen.findByRole('button', {name: 'Search'})).toBeSelected();
   });
 
   it('shows refused credentials under the password', async () => {
@@ -160,7 +160,7 @@ describe('password reset', () => {
   it('signs in with the new password', async () => {
     await pressButton('Set new password');
 
-    expect(await screen.findByRole('tab', {name: 'Search'})).toBeSelected();
+    expect(await screen.findByRole('button', {name: 'Search'})).toBeSelected();
   });
 
   it('confirms the new password when the sign-in after it fails', async () => {

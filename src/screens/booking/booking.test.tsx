@@ -13,7 +13,6 @@ import {
   fillField,
   openScreen,
   pressButton,
-  pressControl,
   renderApp,
 } from '../../testing/renderApp';
 
@@ -132,15 +131,15 @@ it('ends on the upcoming list after Book again from the past list', async () => 
   fakeServer.setList('GET /bookings', [buildBooking({status: 'completed'})]);
   fakeServer.setResponse('POST /bookings', buildBooking());
   await renderApp();
-  await pressControl('tab', 'Bookings');
-  await pressControl('tab', 'Past');
+  await pressButton('Bookings');
+  await pressButton('Past');
 
   await pressButton('Book again');
   await pressButton('11:00');
   await pressButton('Book this time');
   await pressButton('Later');
 
-  expect(await screen.findByRole('tab', {name: 'Upcoming'})).toBeSelected();
+  expect(await screen.findByRole('button', {name: 'Upcoming'})).toBeSelected();
 });
 
 it.each([

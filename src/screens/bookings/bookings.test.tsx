@@ -11,7 +11,6 @@ import {
   API_URL,
   disconnectNetwork,
   pressButton,
-  pressControl,
   renderApp,
   restartApp,
 } from '../../testing/renderApp';
@@ -20,7 +19,7 @@ async function openBooking(booking) {
   fakeServer.setList('GET /bookings', [booking]);
   fakeServer.setResponse('GET /bookings/booking-1', booking);
   const device = await renderApp();
-  await pressControl('tab', 'Bookings');
+  await pressButton('Bookings');
   await pressButton(/Shoulder care/);
   await screen.findByText('Open in map');
   return device;
@@ -50,7 +49,7 @@ describe('a booking that the clinic declined', () => {
       {items: bookingsByPeriod[query.period], nextCursor: null},
     ]);
     await renderApp();
-    await pressControl('tab', 'Bookings');
+    await pressButton('Bookings');
   }
 
   it('has a notice in the upcoming list', async () => {
@@ -115,7 +114,7 @@ it('opens a booking from a cold start without a network', async () => {
   await disconnectNetwork();
   await restartApp(device);
 
-  await pressControl('tab', 'Bookings');
+  await pressButton('Bookings');
   await pressButton(/Shoulder care/);
 
   expect(await screen.findByText('¥3,300 at the clinic')).toBeOnTheScreen();
@@ -127,9 +126,9 @@ it('shows the past list offline although Bookings was never opened', async () =>
   await screen.findByText('No clinics match these filters');
   await disconnectNetwork();
   await restartApp(device);
-  await pressControl('tab', 'Bookings');
+  await pressButton('Bookings');
 
-  await pressControl('tab', 'Past');
+  await pressButton('Past');
 
   expect(
     await screen.findByRole('button', {name: 'Book again'}),
@@ -151,7 +150,7 @@ it('reminds of the unsent questionnaire of the next visit only', async () => {
   ]);
   await renderApp();
 
-  await pressControl('tab', 'Bookings');
+  await pressButton('Bookings');
 
   expect(await screen.findAllByText('Questionnaire not sent yet')).toHaveLength(
     1,

@@ -10,12 +10,7 @@ import {
   TODAY,
 } from '../../testing/factories';
 import {fakeServer} from '../../testing/fakeServer';
-import {
-  openScreen,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../../testing/renderApp';
+import {openScreen, pressButton, renderApp} from '../../testing/renderApp';
 import {addDays} from '../../utils/dates';
 
 const DATE = addDays(TODAY, 3);
@@ -55,7 +50,7 @@ async function openJoinSheet(user = buildUser()) {
 async function openBookings(entries) {
   fakeServer.setList('GET /waitlist', entries);
   await renderApp();
-  await pressControl('tab', 'Bookings');
+  await pressButton('Bookings');
   await screen.findAllByRole('heading', {name: /^Waitlist/});
 }
 

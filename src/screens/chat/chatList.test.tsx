@@ -12,7 +12,6 @@ import {FakeThread} from '../../testing/FakeThread';
 import {
   disconnectNetwork,
   pressButton,
-  pressControl,
   renderApp,
   restartApp,
 } from '../../testing/renderApp';
@@ -25,7 +24,7 @@ beforeEach(() => {
 
 async function renderChatList() {
   const device = await renderApp();
-  await pressControl('tab', /^Chat/);
+  await pressButton(/^Chat/);
   return device;
 }
 
@@ -45,7 +44,7 @@ it('asks a guest to sign in', async () => {
   await renderApp({user: null});
   await pressButton('Look around first');
 
-  await pressControl('tab', 'Chat');
+  await pressButton('Chat');
 
   expect(await screen.findByText('Ask before you visit')).toBeOnTheScreen();
 });
@@ -55,7 +54,7 @@ it('leads from the empty list to Search', async () => {
 
   await pressButton('Find a clinic');
 
-  expect(screen.getByRole('tab', {name: 'Search'})).toBeSelected();
+  expect(screen.getByRole('button', {name: 'Search'})).toBeSelected();
 });
 
 it.each([
@@ -91,7 +90,7 @@ it('sums the unread counts on the tab', async () => {
   await renderApp();
 
   expect(
-    await screen.findByRole('tab', {name: 'Chat, 5 unread'}),
+    await screen.findByRole('button', {name: 'Chat, 5 unread'}),
   ).toBeOnTheScreen();
 });
 
@@ -113,7 +112,7 @@ it('lists a clinic whose only message failed', async () => {
   await sendText('Hello');
 
   await pressButton('Back');
-  await pressControl('tab', 'Chat');
+  await pressButton('Chat');
 
   expect(
     await screen.findByRole('button', {name: /Not sent.*You: Hello/}),
@@ -128,7 +127,7 @@ it('stops showing a failure once the list has the message', async () => {
   await pressButton('Back');
   thread.storeMessage(fakeSocketServer.listPayloads('message:send')[0]);
 
-  await pressControl('tab', 'Chat');
+  await pressButton('Chat');
 
   expect(
     await screen.findByLabelText(/^Test Clinic · [\d:]+ · You: Hello$/),
@@ -164,7 +163,7 @@ it('shows the stored list after an offline restart', async () => {
   await disconnectNetwork();
 
   await restartApp(device);
-  await pressControl('tab', /^Chat/);
+  await pressButton(/^Chat/);
 
   expect(await screen.findByText('Reply 1')).toBeOnTheScreen();
 });

@@ -5,7 +5,6 @@ import {
   disconnectNetwork,
   openScreen,
   pressButton,
-  pressControl,
   renderApp,
 } from '../../testing/renderApp';
 
@@ -63,7 +62,7 @@ describe('deletion', () => {
   beforeEach(async () => {
     await AsyncStorage.setItem(DRAFT_KEY, '"Unsent text"');
     await renderApp();
-    await pressControl('tab', 'My page');
+    await pressButton('My page');
   });
 
   it('erases the drafts', async () => {

@@ -5,14 +5,13 @@ import {
   fillField,
   openScreen,
   pressButton,
-  pressControl,
   renderApp,
 } from '../../testing/renderApp';
 
 describe('verification', () => {
   beforeEach(async () => {
     await renderApp({user: buildUser({isVerified: false})});
-    await pressControl('tab', 'My page');
+    await pressButton('My page');
     await pressButton(/^Verify your e-mail/);
     await fillField('6-digit code', '１２３ ４５６');
   });
@@ -92,7 +91,7 @@ describe('e-mail change', () => {
   it('can be cancelled', async () => {
     fakeServer.setResponse('DELETE /me/pending-email', buildUser());
     await renderApp({user: pendingUser});
-    await pressControl('tab', 'My page');
+    await pressButton('My page');
     await pressButton(/^Verify new@example.com/);
 
     await pressButton('Keep my current e-mail');

@@ -12,7 +12,7 @@ import {buildLink} from '../../testing/treatmentFactories';
 
 async function openMyPage(options?) {
   const device = await renderApp(options);
-  await pressControl('tab', 'My page');
+  await pressButton('My page');
   return device;
 }
 
@@ -64,7 +64,7 @@ it('shows a name that was changed on another phone', async () => {
 
   await restartApp(device);
 
-  await pressControl('tab', 'My page');
+  await pressButton('My page');
   expect(await screen.findByText('New Name')).toBeOnTheScreen();
 });
 
@@ -85,7 +85,7 @@ describe('language', () => {
   it('can be changed by a guest', async () => {
     await renderApp({user: null});
     await pressButton('Look around first');
-    await pressControl('tab', 'My page');
+    await pressButton('My page');
 
     await pressButton(/Language/);
     await pressControl('radio', '日本語');

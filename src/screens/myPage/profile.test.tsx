@@ -5,14 +5,13 @@ import {
   fillField,
   openScreen,
   pressButton,
-  pressControl,
   renderApp,
 } from '../../testing/renderApp';
 
 describe('profile', () => {
   async function openProfile(user = buildUser()) {
     await renderApp({user});
-    await pressControl('tab', 'My page');
+    await pressButton('My page');
     await pressButton(/^Edit profile/);
   }
 

@@ -1,5 +1,4 @@
-import {focusManager} from '@tanstack/react-query';
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {buildTokyoTime} from '../../testing/factories';
 import {fakeServer} from '../../testing/fakeServer';
 import {
@@ -10,6 +9,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  returnToForeground,
 } from '../../testing/renderApp';
 import {buildLink, buildReport} from '../../testing/treatmentFactories';
 import {MINUTE_MS} from '../../utils/dates';
@@ -119,8 +119,7 @@ it("enables Send after the clinic's midnight without a restart", async () => {
   await screen.findByText('Already sent today');
 
   setClock(midnight + MINUTE_MS);
-  await act(async () => focusManager.setFocused(false));
-  await act(async () => focusManager.setFocused(true));
+  await returnToForeground();
 
   expect(screen.getByRole('button', {name: 'Send'})).toBeEnabled();
 });

@@ -149,7 +149,7 @@ describe('body areas', () => {
     ['Back', 'Left elbow'],
   ])('on the left of the %s view include "%s"', async (side, expectedName) => {
     await openBodyStep();
-    await pressControl('tab', side);
+    await pressButton(side);
     const diagram = screen.getByTestId(/^body-/, {includeHiddenElements: true});
     const [leftTarget] = diagram
       .findAllByType(Rect)

@@ -18,7 +18,7 @@ import {
 async function openRecords(records, options?) {
   fakeServer.setList('GET /records', records);
   const device = await renderApp(options);
-  await pressControl('tab', 'Records');
+  await pressButton('Records');
   return device;
 }
 

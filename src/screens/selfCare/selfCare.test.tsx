@@ -35,7 +35,7 @@ function buildArticle(overrides = {}) {
 async function openList(articles) {
   fakeServer.setList('GET /articles', articles);
   const device = await renderApp();
-  await pressControl('tab', 'Self-care');
+  await pressButton('Self-care');
   await screen.findByText(articles[0].title);
   return device;
 }
@@ -62,7 +62,7 @@ it('filters by category without a network', async () => {
   ]);
   await disconnectNetwork();
 
-  await pressControl('tab', 'Prevention');
+  await pressButton('Prevention');
 
   expect(screen.getByText(/Stiff shoulders|Sleep/)).toHaveTextContent('Sleep');
 });

@@ -5,7 +5,6 @@ import {buildBooking, buildClinic, buildTokyoTime} from '../testing/factories';
 import {fakeServer} from '../testing/fakeServer';
 import {
   renderAppWithReminders,
-  returnFromBackground,
   waitForNotificationCount,
 } from '../testing/reminders';
 import {
@@ -13,6 +12,7 @@ import {
   openScreen,
   pressButton,
   restartApp,
+  returnToForeground,
 } from '../testing/renderApp';
 import {MINUTE_MS} from '../utils/dates';
 
@@ -66,7 +66,7 @@ describe('notifications', () => {
       {...BOOKING, status: 'cancelled', cancelReason: 'clinic'},
     ]);
 
-    await returnFromBackground();
+    await returnToForeground();
 
     await waitFor(() => expect(listTitles(notifications)).toEqual([]));
   });
@@ -78,7 +78,7 @@ describe('notifications', () => {
     });
     fakeServer.setList('GET /bookings', [BOOKING]);
 
-    await returnFromBackground();
+    await returnToForeground();
 
     await waitFor(() =>
       expect(listTitles(notifications)).toEqual(
@@ -116,7 +116,7 @@ describe('notifications', () => {
     fakeServer.setError('GET /bookings', 401, 'unauthorized');
     fakeServer.setError('POST /auth/refresh', 401, 'unauthorized');
 
-    await returnFromBackground();
+    await returnToForeground();
     await screen.findByLabelText('Password');
 
     expect(listTitles(notifications)).toEqual([]);

@@ -1,5 +1,4 @@
-import {focusManager} from '@tanstack/react-query';
-import {act, waitFor} from '@testing-library/react-native';
+import {waitFor} from '@testing-library/react-native';
 import {createFakeDevice} from './fakeDevice';
 import {fakeServer} from './fakeServer';
 import {renderApp} from './renderApp';
@@ -24,9 +23,4 @@ export async function waitForNotificationCount(notifications, count) {
   await waitFor(() =>
     expect(notifications.listNotifications()).toHaveLength(count),
   );
-}
-
-export async function returnFromBackground() {
-  await act(async () => focusManager.setFocused(false));
-  await act(async () => focusManager.setFocused(true));
 }

@@ -26,7 +26,7 @@ export type DemoEnvironment = {
 };
 
 /** Returns the value that an earlier run stored under `name`, or creates and stores it. */
-export async function loadOrCreate<Value>(
+async function loadOrCreate<Value>(
   {dataDirectory}: DemoEnvironment,
   name: string,
   createValue: () => Promise<Value>,

@@ -2,7 +2,6 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {buildBooking, buildTokyoTime} from '../../testing/factories';
 import {
   renderAppWithReminders,
-  returnFromBackground,
   waitForNotificationCount,
 } from '../../testing/reminders';
 import {
@@ -10,6 +9,7 @@ import {
   pressButton,
   pressControl,
   restartApp,
+  returnToForeground,
 } from '../../testing/renderApp';
 
 async function openSettings(options = {}) {
@@ -64,7 +64,7 @@ it('shows a permission that was granted in the system settings', async () => {
   const notifications = await denyPermission();
   notifications.isGranted = true;
 
-  await returnFromBackground();
+  await returnToForeground();
 
   expect(
     await screen.findByText('Notifications are allowed'),

@@ -10,7 +10,6 @@ import {
   buildUser,
 } from '../../testing/factories';
 import {fakeServer} from '../../testing/fakeServer';
-import {returnFromBackground} from '../../testing/reminders';
 import {
   disconnectNetwork,
   fillField,
@@ -19,6 +18,7 @@ import {
   pressControl,
   renderApp,
   restartApp,
+  returnToForeground,
 } from '../../testing/renderApp';
 import {DAY_MS} from '../../utils/dates';
 
@@ -169,7 +169,7 @@ it('drops the date filter once its day has ended', async () => {
   const tomorrow = Date.now() + DAY_MS;
   jest.spyOn(Date, 'now').mockReturnValue(tomorrow);
 
-  await returnFromBackground();
+  await returnToForeground();
 
   await waitFor(() =>
     expect(getLastSearchQuery()).not.toHaveProperty('availableDate'),

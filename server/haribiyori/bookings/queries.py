@@ -1,12 +1,14 @@
 """Reads bookings with everything that their schemas and notices show."""
 
+from datetime import datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, bindparam, or_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import joinedload
 
-from haribiyori.bookings.models import ACTIVE_STATUSES, Booking
+from haribiyori.bookings.models import ACTIVE_STATUSES, Booking, BookingStatus
 from haribiyori.bookings.schemas import BookingListParameters, BookingPeriod
 from haribiyori.clock import get_now
 from haribiyori.errors import NotFoundError
@@ -26,6 +28,33 @@ SELECT_BOOKING_BY_ID = SELECT_BOOKINGS.where(
 def match_upcoming_booking() -> ColumnElement[bool]:
     is_active = or_(*(Booking.status == status for status in ACTIVE_STATUSES))
     return is_active & (Booking.end > bindparam(None, callable_=get_now))
+
+
+class BookingSummary(NamedTuple):
+    id: UUID
+    clinic_id: UUID
+    status: BookingStatus
+    start: datetime
+    end: datetime
+    idempotency_key: UUID
+    request_hash: str
+
+
+SELECT_PRIOR_BOOKINGS = select(*(getattr(Booking, name) for name in BookingSummary._fields)).where(
+    Booking.user_id == bindparam("user_id"),
+    match_upcoming_booking() | (Booking.idempotency_key == bindparam("key")),
+)
+
+
+async def list_prior_bookings(
+    session: AsyncSession, *, user_id: UUID, idempotency_key: UUID
+) -> list[BookingSummary]:
+    """Return the patient's upcoming bookings, and any that `idempotency_key` created."""
+    connection = await session.connection()
+    parameters = {"user_id": user_id, "key": idempotency_key}
+    return [
+        BookingSummary(*row) for row in await connection.execute(SELECT_PRIOR_BOOKINGS, parameters)
+    ]
 
 
 async def get_booking(session: AsyncSession, booking_id: UUID) -> Booking:

@@ -1,5 +1,6 @@
 """The transaction that creates a booking or replaces one with another."""
 
+from collections.abc import Sequence
 from contextlib import suppress
 from datetime import timedelta
 from uuid import UUID, uuid4
@@ -29,7 +30,12 @@ from haribiyori.bookings.models import (
     CancelReason,
 )
 from haribiyori.bookings.notices import notify_clinic
-from haribiyori.bookings.queries import get_booking, get_patient_booking
+from haribiyori.bookings.queries import (
+    BookingSummary,
+    get_booking,
+    get_patient_booking,
+    list_prior_bookings,
+)
 from haribiyori.bookings.schemas import BookingRequest
 from haribiyori.bookings.transitions import cancel_bookings, require_not_started, require_status
 from haribiyori.clinics.models import Clinic, Menu, Staff
@@ -44,9 +50,6 @@ from haribiyori.slots.availability import MIN_LEAD_TIME
 from haribiyori.slots.errors import SlotTakenError
 from haribiyori.slots.models import Slot
 
-SELECT_BOOKING_BY_KEY = select(Booking.id, Booking.request_hash).where(
-    Booking.user_id == bindparam("user_id"), Booking.idempotency_key == bindparam("key")
-)
 SELECT_REQUESTED_SLOT = (
     select(Slot.start, Clinic, Staff, Menu)
     .join_from(Slot, Clinic)
@@ -56,18 +59,17 @@ SELECT_REQUESTED_SLOT = (
 )
 
 
-async def find_repeated_booking(
-    session: AsyncSession, *, user_id: UUID, idempotency_key: UUID, request_hash: str
-) -> Booking | None:
-    parameters = {"user_id": user_id, "key": idempotency_key}
-    stored = (await session.execute(SELECT_BOOKING_BY_KEY, parameters)).one_or_none()
-    if stored is None:
-        return None
-    if stored.request_hash != request_hash:
+def find_repeated_booking(
+    bookings: Sequence[BookingSummary], *, idempotency_key: UUID, request_hash: str
+) -> BookingSummary | None:
+    repeated = next(
+        (booking for booking in bookings if booking.idempotency_key == idempotency_key), None
+    )
+    if repeated and repeated.request_hash != request_hash:
         raise IdempotencyKeyReusedError(
             f"Idempotency-Key {idempotency_key} was used with a different request"
         )
-    return await get_booking(session, stored.id)
+    return repeated
 
 
 async def resolve_request(
@@ -144,11 +146,14 @@ async def create_booking(
     request_hash = compute_keyed_hash(
         replaced_booking_id, request.model_dump_json(exclude_unset=True)
     )
-    repeated_booking = await find_repeated_booking(
-        session, user_id=user_id, idempotency_key=idempotency_key, request_hash=request_hash
+    prior_bookings = await list_prior_bookings(
+        session, user_id=user_id, idempotency_key=idempotency_key
+    )
+    repeated_booking = find_repeated_booking(
+        prior_bookings, idempotency_key=idempotency_key, request_hash=request_hash
     )
     if repeated_booking:
-        return repeated_booking
+        return await get_booking(session, repeated_booking.id)
 
     replaced_booking = None
     if replaced_booking_id:
@@ -157,7 +162,8 @@ async def create_booking(
         )
     time, menu = await resolve_request(session, request)
     slots = await allocate_slots(session, time=time, replaced_booking=replaced_booking)
-    await enforce_patient_limits(session, user_id=user_id, time=time)
+    kept_bookings = [prior for prior in prior_bookings if prior.id != replaced_booking_id]
+    enforce_patient_limits(kept_bookings, time)
 
     booking = Booking(
         visit_id=uuid4(),

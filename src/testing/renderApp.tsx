@@ -67,6 +67,14 @@ export async function pressButton(name) {
   await pressControl('button', name);
 }
 
+/** On iOS a tab is a button, which its selection state tells from another of the same name. */
+export async function pressTab(name) {
+  const buttons = await screen.findAllByRole('button', {name});
+  await userEvent.press(
+    buttons.find(({props}) => props.accessibilityState.selected !== undefined),
+  );
+}
+
 export async function fillField(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
 }

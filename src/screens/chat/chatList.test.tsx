@@ -140,7 +140,7 @@ it('opens an unread reply offline', async () => {
   await screen.findByText('Reply 2');
   await disconnectNetwork();
 
-  await pressButton(/2 unread/);
+  await pressButton(/^Test Clinic/);
 
   expect(await screen.findByText('Reply 1')).toBeOnTheScreen();
 });

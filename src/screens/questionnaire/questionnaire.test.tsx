@@ -10,6 +10,7 @@ import {
   openScreen,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   restartApp,
 } from '../../testing/renderApp';
@@ -149,7 +150,7 @@ describe('body areas', () => {
     ['Back', 'Left elbow'],
   ])('on the left of the %s view include "%s"', async (side, expectedName) => {
     await openBodyStep();
-    await pressButton(side);
+    await pressTab(side);
     const diagram = screen.getByTestId(/^body-/, {includeHiddenElements: true});
     const [leftTarget] = diagram
       .findAllByType(Rect)

@@ -6,6 +6,7 @@ import {
   openScreen,
   pressButton,
   pressControl,
+  pressTab,
   renderApp,
   restartApp,
 } from '../../testing/renderApp';
@@ -62,7 +63,7 @@ it('filters by category without a network', async () => {
   ]);
   await disconnectNetwork();
 
-  await pressButton('Prevention');
+  await pressTab('Prevention');
 
   expect(screen.getByText(/Stiff shoulders|Sleep/)).toHaveTextContent('Sleep');
 });

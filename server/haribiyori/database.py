@@ -83,6 +83,8 @@ def create_database_engine(
         pool_size=settings.database_pool_size,
         pool_timeout=CONNECTION_TIMEOUT_SECONDS,
         max_overflow=0,
+        # The connection that was used last has the most statements prepared.
+        pool_use_lifo=True,
         # Bound parameters hold e-mails and health text, which must stay out of tracebacks.
         hide_parameters=True,
     )

@@ -65,4 +65,6 @@ def create_app() -> FastAPI:
     app.add_middleware(RequestLogMiddleware, api=app)
     # Otherwise each full garbage collection pauses the event loop to scan every imported module.
     gc.freeze()
+    # At the default of 700 allocations, collections scan the objects of requests in progress.
+    gc.set_threshold(20_000)
     return app

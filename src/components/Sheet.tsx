@@ -1,4 +1,4 @@
-import {useEffect, type ReactNode} from 'react';
+import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {
@@ -36,6 +36,9 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  const hasOverflow = Math.round(contentHeight - visibleHeight) > 0;
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{translateY: offset.value}],
@@ -87,6 +90,11 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps) {
           </GestureDetector>
           <ScrollView
             alwaysBounceVertical={false}
+            persistentScrollbar
+            onLayout={event =>
+              setVisibleHeight(event.nativeEvent.layout.height)
+            }
+            onContentSizeChange={(_width, height) => setContentHeight(height)}
             contentContainerStyle={[
               styles.content,
               Boolean(footer) && styles.aboveFooter,
@@ -94,7 +102,14 @@ export function Sheet({visible, title, onClose, footer, children}: SheetProps) {
             {children}
           </ScrollView>
           {footer ? (
-            <View style={[styles.content, styles.footer]}>{footer}</View>
+            <View
+              style={[
+                styles.content,
+                styles.footer,
+                hasOverflow && styles.divided,
+              ]}>
+              {footer}
+            </View>
           ) : null}
         </Animated.View>
       </GestureHandlerRootView>
@@ -124,4 +139,5 @@ const createStyles = ({colors}: Theme) =>
     content: {gap: 12, paddingHorizontal: 20, paddingBottom: 16},
     aboveFooter: {paddingBottom: 4},
     footer: {paddingTop: 12},
+    divided: {borderTopWidth: 1, borderTopColor: colors.border},
   });

@@ -1,4 +1,4 @@
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useIsOnline} from '../hooks/useIsOnline';
 import {radius, type Theme} from '../theme/tokens';
 import {useStyles} from '../theme/useTheme';
@@ -11,13 +11,10 @@ type Props = {slots: LocalSlot[]; onSelect(slot: LocalSlot): void};
 export function TimeGrid({slots, onSelect}: Props) {
   const styles = useStyles(createStyles);
   const isOnline = useIsOnline();
-  const hasLargeText = useWindowDimensions().fontScale > 1.3;
   return (
     <View style={styles.grid}>
       {slots.map(slot => (
-        <View
-          key={slot.id}
-          style={[styles.cell, hasLargeText && styles.wideCell]}>
+        <View key={slot.id} style={styles.cell}>
           <Touchable
             disabled={!isOnline}
             onPress={() => onSelect(slot)}
@@ -35,11 +32,11 @@ export function TimeGrid({slots, onSelect}: Props) {
 const createStyles = ({colors}: Theme) =>
   StyleSheet.create({
     grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -4},
-    cell: {width: '25%', padding: 4},
-    wideCell: {width: '50%'},
+    cell: {minWidth: '25%', padding: 4},
     button: {
       minHeight: 46,
       justifyContent: 'center',
+      paddingHorizontal: 6,
       borderWidth: 1,
       borderColor: colors.primary,
       borderRadius: radius.timeButton,

@@ -46,6 +46,8 @@ export function buildApiCommand(host: string, port: number): Command {
     `--host=${host}`,
     `--port=${port}`,
     '--log-level=warning',
+    // At the default of 5 s, the server closes a connection just as Node reuses it.
+    '--timeout-keep-alive=120',
   ];
 }
 

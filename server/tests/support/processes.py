@@ -13,7 +13,8 @@ from pathlib import Path
 SERVER_DIRECTORY = Path(__file__).parents[2]
 STARTUP_TIMEOUT_SECONDS = 120
 PROGRAM_TIMEOUT_SECONDS = 1800
-API_ARGUMENTS = ("uvicorn", "--factory", "haribiyori.main:create_app")
+# At the default keep-alive of 5 s, the server closes a connection just as httpx reuses it.
+API_ARGUMENTS = ("uvicorn", "--factory", "haribiyori.main:create_app", "--timeout-keep-alive=120")
 
 
 def find_free_port():

@@ -1,4 +1,7 @@
-import {failRequests, stallRequests, test} from './fixtures';
+import {failRequests, stallRequests, test as base} from './fixtures';
+
+// A worker fixture of its own gives this file a database without the clinics of other files.
+const test = base.extend({isIsolated: [true, {scope: 'worker', auto: true}]});
 
 const SEARCH_URL = /\/clinics\?/;
 
